@@ -1,0 +1,40 @@
+import { MINUTES_PER_HOUR } from '../time/units';
+import { formatCount, formatSign } from './text';
+import { formatClockDigits, padTwoDigits } from './time';
+
+function splitMinutes(totalMinutes: number): { hours: number; minutes: number } {
+  return {
+    hours: Math.floor(totalMinutes / MINUTES_PER_HOUR),
+    minutes: totalMinutes % MINUTES_PER_HOUR,
+  };
+}
+
+/** Returns "3h 00m", or "45m" below one hour. */
+export function formatDuration(totalMinutes: number): string {
+  const { hours, minutes } = splitMinutes(totalMinutes);
+  return hours === 0 ? `${minutes}m` : `${hours}h ${padTwoDigits(minutes)}m`;
+}
+
+/** Returns formatDuration without zero minutes: "3h" or "5h 30m". */
+export function formatCompactDuration(totalMinutes: number): string {
+  const { hours, minutes } = splitMinutes(totalMinutes);
+  return minutes === 0 ? `${hours}h` : formatDuration(totalMinutes);
+}
+
+/** Returns "2 hours 10 minutes". Screen readers pronounce "10m" as meters. */
+export function formatSpokenDuration(totalMinutes: number): string {
+  const { hours, minutes } = splitMinutes(totalMinutes);
+  if (hours === 0) return formatCount(minutes, 'minute');
+  if (minutes === 0) return formatCount(hours, 'hour');
+  return `${formatCount(hours, 'hour')} ${formatCount(minutes, 'minute')}`;
+}
+
+/** Returns "UTC+05:30". */
+export function formatUtcOffset(offsetMinutes: number): string {
+  return `UTC${formatSign(offsetMinutes)}${formatClockDigits(Math.abs(offsetMinutes), '24h')}`;
+}
+
+/** Returns the difference between two zones: "−5h" or "+5h 30m". */
+export function formatTimeDifference(differenceMinutes: number): string {
+  return formatSign(differenceMinutes) + formatCompactDuration(Math.abs(differenceMinutes));
+}

@@ -1,0 +1,46 @@
+import type { Interval } from '../intervals';
+import { type EpochDay, getEpochDay, type WallTime } from './calendar';
+import { findTransition } from './transition';
+import { MS_PER_DAY, MS_PER_HOUR, MS_PER_MINUTE } from './units';
+import { getUtcOffsetMinutes } from './utcOffset';
+
+/** Greater than the magnitude of every UTC offset. */
+const OFFSET_BOUND_MS = 15 * MS_PER_HOUR;
+
+export function getWallTime(tzId: string, instant: number): WallTime {
+  return instant + getUtcOffsetMinutes(tzId, instant) * MS_PER_MINUTE;
+}
+
+/** Returns the calendar date in tzId at instant. */
+export function getZoneDay(tzId: string, instant: number): EpochDay {
+  return getEpochDay(getWallTime(tzId, instant));
+}
+
+/**
+ * Returns the first instant at which tzId reads minuteOfDay on epochDay, or later. A skipped time
+ * maps to the transition, and a repeated time to its first occurrence.
+ */
+export function resolveInstant(tzId: string, epochDay: EpochDay, minuteOfDay: number): number {
+  const wallTime = epochDay * MS_PER_DAY + minuteOfDay * MS_PER_MINUTE;
+  const offsetBefore = getUtcOffsetMinutes(tzId, wallTime - OFFSET_BOUND_MS);
+  const instantBefore = wallTime - offsetBefore * MS_PER_MINUTE;
+  const offsetAfter = getUtcOffsetMinutes(tzId, instantBefore);
+  if (offsetAfter === offsetBefore) return instantBefore;
+
+  const instantAfter = wallTime - offsetAfter * MS_PER_MINUTE;
+  if (getUtcOffsetMinutes(tzId, instantAfter) === offsetAfter) return instantAfter;
+
+  return findTransition(
+    (instant) => getUtcOffsetMinutes(tzId, instant),
+    instantAfter,
+    instantBefore,
+  );
+}
+
+/** Returns the real extent of epochDay in tzId, which is 22 to 26 hours. */
+export function getDayRange(tzId: string, epochDay: EpochDay): Interval {
+  return {
+    startUtc: resolveInstant(tzId, epochDay, 0),
+    endUtc: resolveInstant(tzId, epochDay + 1, 0),
+  };
+}
