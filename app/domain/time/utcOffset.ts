@@ -1,3 +1,4 @@
+import { containsInstant, type Interval } from '../intervals';
 import type { OffsetReader } from './intlOffset';
 import { createOffsetReader } from './offsetReader';
 import { findTransition } from './transition';
@@ -50,6 +51,17 @@ export function getUtcOffsetMinutes(tzId: string, instant: number): number {
   const readOffset = getCachedReader(tzId);
   if (!readOffset) throw new RangeError(`tzId must be available on this device, received ${tzId}`);
   return readOffset(instant);
+}
+
+/** Returns the instants in range at which the offset of tzId changes, in ascending order. */
+export function listTransitions(tzId: string, range: Interval): number[] {
+  const readOffset: OffsetReader = (instant) => getUtcOffsetMinutes(tzId, instant);
+  const transitions: number[] = [];
+  for (let startUtc = range.startUtc - 1; startUtc < range.endUtc; startUtc += MS_PER_DAY) {
+    if (readOffset(startUtc) === readOffset(startUtc + MS_PER_DAY)) continue;
+    transitions.push(findTransition(readOffset, startUtc, startUtc + MS_PER_DAY));
+  }
+  return transitions.filter((instant) => containsInstant(range, instant));
 }
 
 /** Discards every formatter and offset, so that the next lookup reads the database. */

@@ -37,10 +37,10 @@ export function resolveInstant(tzId: string, epochDay: EpochDay, minuteOfDay: nu
   );
 }
 
-/** Returns the real extent of epochDay in tzId, which is 22 to 26 hours. */
-export function getDayRange(tzId: string, epochDay: EpochDay): Interval {
+/** Returns the real extent in tzId of dayCount days from epochDay. One day is 22 to 26 hours. */
+export function getDayRange(tzId: string, epochDay: EpochDay, dayCount = 1): Interval {
   return {
     startUtc: resolveInstant(tzId, epochDay, 0),
-    endUtc: resolveInstant(tzId, epochDay + 1, 0),
+    endUtc: resolveInstant(tzId, epochDay + dayCount, 0),
   };
 }
