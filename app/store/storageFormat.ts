@@ -1,5 +1,8 @@
 import { z } from 'zod';
 
+/** Hermes provides TextEncoder, but only the DOM and Node type libraries declare it. */
+declare const TextEncoder: new () => { encode(text: string): Uint8Array };
+
 export const ZONES_KEY = 'amberline.zones';
 export const SETTINGS_KEY = 'amberline.settings';
 
