@@ -1,0 +1,100 @@
+import { DEFAULT_SETTINGS } from '@/app/domain/settings';
+import { openStore } from '@/app/store/openStore';
+import { SETTINGS_KEY, ZONES_KEY } from '@/app/store/storageFormat';
+import { createFakeServices } from '@/test/fakes/createFakeServices';
+import { InMemoryStorage } from '@/test/fakes/InMemoryStorage';
+import sample from '@/test/fixtures/storage-v1.json';
+
+import {
+  BERLIN,
+  createStorage,
+  flushWrites,
+  launchStore,
+  listLabels,
+  loadState,
+  LONDON,
+  TOKYO,
+} from './support';
+
+test('starts a fresh install with the defaults and no notice', async () => {
+  expect(await loadState(new InMemoryStorage())).toMatchObject({
+    zones: [],
+    settings: DEFAULT_SETTINGS,
+    corruption: null,
+    writeFailure: null,
+  });
+});
+
+test('opens the version 1 sample, which has no planner settings', async () => {
+  const storage = new InMemoryStorage({
+    [ZONES_KEY]: JSON.stringify(sample[ZONES_KEY]),
+    [SETTINGS_KEY]: JSON.stringify(sample[SETTINGS_KEY]),
+  });
+  expect(await loadState(storage)).toMatchObject({
+    zones: sample[ZONES_KEY].data,
+    settings: { ...sample[SETTINGS_KEY].data, plannerDurationMinutes: 60, plannerExcludedIds: [] },
+    corruption: null,
+  });
+});
+
+test('sorts the zones by their order field', async () => {
+  const state = await loadState(createStorage({ zones: [TOKYO, LONDON, BERLIN] }));
+  expect(listLabels(state)).toEqual(['London', 'Berlin', 'Tokyo']);
+});
+
+test('keeps a zone whose tzId the device does not have', async () => {
+  const zones = [{ ...LONDON, tzId: 'Mars/Olympus_Mons' }];
+  expect(await loadState(createStorage({ zones }))).toMatchObject({ zones, corruption: null });
+});
+
+describe('duplicate ids', () => {
+  const zones = [LONDON, { ...BERLIN, id: LONDON.id }];
+
+  test('keeps both records and gives the second a new id', async () => {
+    expect(await loadState(createStorage({ zones }))).toMatchObject({
+      zones: [LONDON, { ...BERLIN, id: 'id-1' }],
+      corruption: null,
+    });
+  });
+
+  test('writes the new id before a setting that refers to it', async () => {
+    const { storage, actions } = await launchStore(createStorage({ zones }));
+    actions.updateSettings({ plannerExcludedIds: ['id-1'] });
+    await flushWrites();
+    expect(storage.writtenKeys).toEqual([ZONES_KEY, SETTINGS_KEY]);
+  });
+});
+
+describe('failed read', () => {
+  test('returns readFailed and writes nothing', async () => {
+    const storage = createStorage();
+    storage.failsReads = true;
+    expect(await openStore(createFakeServices({ storage }))).toEqual({ status: 'readFailed' });
+    expect(storage.writtenKeys).toEqual([]);
+  });
+
+  test('loads every zone on a retry', async () => {
+    const storage = createStorage();
+    storage.failsReads = true;
+    await openStore(createFakeServices({ storage }));
+    storage.failsReads = false;
+    expect((await loadState(storage)).zones).toEqual([LONDON, BERLIN, TOKYO]);
+  });
+});
+
+describe('newer format version', () => {
+  test.each([ZONES_KEY, SETTINGS_KEY])(
+    'in %s returns newerVersion and writes nothing',
+    async (key) => {
+      const storage = createStorage();
+      storage.values.set(key, '{"version":2,"records":{}}');
+      expect(await openStore(createFakeServices({ storage }))).toEqual({ status: 'newerVersion' });
+      expect(storage.writtenKeys).toEqual([]);
+    },
+  );
+
+  test('takes precedence over corruption of the other key', async () => {
+    const storage = new InMemoryStorage({ [ZONES_KEY]: '{', [SETTINGS_KEY]: '{"version":2}' });
+    expect(await openStore(createFakeServices({ storage }))).toEqual({ status: 'newerVersion' });
+  });
+});
