@@ -6,7 +6,7 @@ import { MINUTES_PER_HOUR } from './units';
 
 type TzFallback = (typeof TZ_FALLBACKS)[number];
 
-const FIXED_OFFSET_PATTERN = /^(?:GMT|UTC)?([+-])(\d{1,2}):?(\d{2})?$/;
+const FIXED_OFFSET_PATTERN = /^(?:GMT|UTC)?([+-])([01]?\d|2[0-3])(?::?([0-5]\d))?$/;
 
 const aliasGroupsByTzId = new Map(
   TZ_ALIAS_GROUPS.flatMap((group) => group.map((tzId) => [tzId, group])),
@@ -40,8 +40,11 @@ function createDatabaseReader(tzId: string): OffsetReader | null {
 }
 
 /** Substitutes fallbackTzId from fromUtc until untilUtc if the database predates the change. */
-function applyFallback(readOffset: OffsetReader | null, row: TzFallback): OffsetReader | null {
-  const readFallbackOffset = createDatabaseReader(row.fallbackTzId);
+function applyFallback(
+  row: TzFallback,
+  readOffset: OffsetReader | null,
+  readFallbackOffset: OffsetReader | null,
+): OffsetReader | null {
   if (!readOffset || !readFallbackOffset) return readOffset ?? readFallbackOffset;
 
   const probeUtc = Date.parse(row.probeUtc);
@@ -53,9 +56,15 @@ function applyFallback(readOffset: OffsetReader | null, row: TzFallback): Offset
     instant >= fromUtc && instant < untilUtc ? readFallbackOffset(instant) : readOffset(instant);
 }
 
-/** Returns an uncached reader for tzId, or null if the device has the zone under no name. */
-export function createOffsetReader(tzId: string): OffsetReader | null {
+/**
+ * Returns an uncached reader for tzId, or null if the device has the zone under no name.
+ * getSharedReader supplies the fallback zone's reader, so that its formatter is constructed once.
+ */
+export function createOffsetReader(
+  tzId: string,
+  getSharedReader: (tzId: string) => OffsetReader | null,
+): OffsetReader | null {
   const readOffset = createFixedOffsetReader(tzId) ?? createDatabaseReader(tzId);
-  const fallback = fallbacksByTzId.get(tzId);
-  return fallback ? applyFallback(readOffset, fallback) : readOffset;
+  const row = fallbacksByTzId.get(tzId);
+  return row ? applyFallback(row, readOffset, getSharedReader(row.fallbackTzId)) : readOffset;
 }

@@ -35,7 +35,7 @@ function createCachedReader(readOffset: OffsetReader): OffsetReader {
 function getCachedReader(tzId: string): OffsetReader | null {
   let cachedReader = readersByTzId.get(tzId);
   if (cachedReader === undefined) {
-    const readOffset = createOffsetReader(tzId);
+    const readOffset = createOffsetReader(tzId, getCachedReader);
     cachedReader = readOffset && createCachedReader(readOffset);
     readersByTzId.set(tzId, cachedReader);
   }
