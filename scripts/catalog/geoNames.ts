@@ -31,6 +31,15 @@ type CurrentRecordFinder = (dumpRecord: CurrentRecord, alternateNames: string[])
 
 const MAX_COORDINATE_DRIFT_DEGREES = 0.1;
 
+export function isNationalCapital(city: SourceCity): boolean {
+  return city.featureCode === 'PPLC';
+}
+
+/** Returns whether city is the seat of a national or regional government. */
+export function isCapital(city: SourceCity): boolean {
+  return ['PPLC', 'PPLG', 'PPLA'].includes(city.featureCode);
+}
+
 function getCoordinateKey(record: CurrentRecord): string {
   return `${record.country}:${Number(record.lat)}:${Number(record.lng)}`;
 }

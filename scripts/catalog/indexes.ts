@@ -3,12 +3,13 @@ import { foldText } from '@/app/domain/search/foldText';
 
 import { groupItems, selectFirstPerKey } from './collections';
 import type { Country } from './countries';
+import { isCapital } from './geoNames';
 import { getOverrideKey, OVERRIDES } from './overrides';
 import type { Region } from './regions';
 import { addJoinedKeys, listAlternateKeys, listKeys, listSuffixKeys } from './searchKeys';
 import type { CatalogCity } from './selectCities';
 import type { TimeZone } from './timeZones';
-import { findNamesakeCity, findZoneCity, getZoneLocation } from './zoneCity';
+import { findNamesakeCity, findZoneCity, getZoneLocation, isNamedAfter } from './zoneCity';
 
 /** A country, region or zone with its cities, largest first. */
 export type WithCities<Area> = Area & { cities: CatalogCity[] };
@@ -25,15 +26,17 @@ interface IndexEntry {
   cityIndex: number;
 }
 
+const MIN_POPULATION_FOR_RESERVED_NAME = 100_000;
+
 function createEntries(keys: string[], cities: CatalogCity[]): IndexEntry[] {
   const listedCities = cities.slice(0, MAX_RESULT_COUNT);
   return keys.flatMap((key) => listedCities.map(({ cityIndex }) => ({ key, cityIndex })));
 }
 
-/** Returns entries for the largest of cities in each zone. */
+/** Returns entries for the first of cities in each zone. */
 function createEntriesPerZone(keys: string[], cities: CatalogCity[]): IndexEntry[] {
-  const largestCities = selectFirstPerKey(cities, (city) => city.tzId);
-  return createEntries(keys, largestCities);
+  const firstCities = selectFirstPerKey(cities, (city) => city.tzId);
+  return createEntries(keys, firstCities);
 }
 
 function compareEntries(a: IndexEntry, b: IndexEntry): number {
@@ -53,8 +56,11 @@ function buildIndex(...entryLists: IndexEntry[][]): KeyIndex {
   };
 }
 
-function listNameKeys(city: CatalogCity): string[] {
-  return listKeys([city.name, ...city.sourceNames]);
+/** Returns entries for those of keys that the name index lacks. */
+function createExtraNameEntries(keys: string[], city: CatalogCity): IndexEntry[] {
+  const nameKeys = listKeys([city.name]);
+  const extraKeys = keys.filter((key) => !nameKeys.includes(key));
+  return createEntries(extraKeys, [city]);
 }
 
 /** An alias belongs to the largest city of that name in the country. */
@@ -64,10 +70,19 @@ function listAliasEntries(cities: CatalogCity[]): IndexEntry[] {
   );
 }
 
-function listAlternateEntries(city: CatalogCity): IndexEntry[] {
-  const nameKeys = listNameKeys(city);
-  const keys = listAlternateKeys(city).filter((key) => !nameKeys.includes(key));
-  return createEntries(keys, [city]);
+/** Omits the names of other large cities: GeoNames lists "New Delhi" as a name of Delhi. */
+function listAlternateEntries(cities: CatalogCity[]): IndexEntry[] {
+  const largeCities = cities.filter((city) => city.population >= MIN_POPULATION_FOR_RESERVED_NAME);
+  const reservedKeys = new Set(largeCities.map((city) => foldText(city.name)));
+  return cities
+    .flatMap((city) => createExtraNameEntries(listAlternateKeys(city), city))
+    .filter((entry) => !reservedKeys.has(entry.key));
+}
+
+/** A capital with the region's name represents its zone, so "quebec" finds Québec first. */
+function listRegionZoneEntries({ name, cities }: WithCities<Region>): IndexEntry[] {
+  const namesakes = cities.filter((city) => isCapital(city) && isNamedAfter(city, foldText(name)));
+  return createEntriesPerZone(addJoinedKeys(listKeys([name])), [...namesakes, ...cities]);
 }
 
 /** A legacy id such as America/Montreal prefers its namesake to the zone's own city. */
@@ -102,17 +117,14 @@ export function buildIndexes(source: CatalogSource): CatalogData['indexes'] {
       ),
     ),
     zoneId: buildIndex(zones.flatMap(listZoneIdEntries)),
-    name: buildIndex(
-      cities.flatMap((city) => createEntries(listNameKeys(city), [city])),
+    name: buildIndex(cities.flatMap((city) => createEntries(listKeys([city.name]), [city]))),
+    alias: buildIndex(
+      cities.flatMap((city) => createExtraNameEntries(listKeys(city.sourceNames), city)),
       listAliasEntries(cities),
     ),
-    regionZone: buildIndex(
-      regions.flatMap((region) =>
-        createEntriesPerZone(addJoinedKeys(listKeys([region.name])), region.cities),
-      ),
-    ),
+    regionZone: buildIndex(regions.flatMap(listRegionZoneEntries)),
     alternateName: buildIndex(
-      cities.flatMap(listAlternateEntries),
+      listAlternateEntries(cities),
       listZoneCityEntries(zones, (tzId) => [getZoneLocation(tzId)]),
     ),
     nameSuffix: buildIndex(

@@ -1,7 +1,7 @@
 import { foldText } from '@/app/domain/search/foldText';
 
 import { removeDuplicates } from './collections';
-import type { SourceCity } from './geoNames';
+import { isNationalCapital, type SourceCity } from './geoNames';
 
 /** These thresholds keep the catalog within its bundle size and heap limits. */
 const MIN_POPULATION_FOR_LATIN_NAMES = 50_000;
@@ -31,10 +31,20 @@ function expandUmlauts(name: string): string {
   return name.normalize('NFD').replace(/([aou])\u0308/gi, '$1e');
 }
 
+/** Returns "Coeur d Alene" for "Coeur d'Alene". */
+function splitElisions(name: string): string {
+  return name.replace(/\b([dlno])['’]/gi, '$1 ');
+}
+
 /** Returns the folded spellings of names: "St. Louis" yields "st louis" and "saint louis". */
 export function listKeys(names: string[]): string[] {
   const keys = names
-    .flatMap((name) => [name, name.replaceAll('&', 'and'), expandUmlauts(name)])
+    .flatMap((name) => [
+      name,
+      name.replaceAll('&', 'and'),
+      expandUmlauts(name),
+      splitElisions(name),
+    ])
     .map(foldText)
     .flatMap((key) => [key, swapEquivalentWords(key)]);
   return removeDuplicates(keys).filter(Boolean);
@@ -52,17 +62,16 @@ export function listSuffixKeys(name: string): string[] {
 }
 
 function isUsefulAlternateName(name: string, city: SourceCity): boolean {
-  const isCapital = city.featureCode === 'PPLC';
   const key = foldText(name);
   if (!LATIN_KEY_PATTERN.test(key)) {
-    return isCapital || city.population >= MIN_POPULATION_FOR_ALL_SCRIPTS;
+    return isNationalCapital(city) || city.population >= MIN_POPULATION_FOR_ALL_SCRIPTS;
   }
   return key.length >= MIN_LATIN_KEY_LENGTH && PROPER_NAME_PATTERN.test(name);
 }
 
 /** Returns the keys of the city's native and foreign names, and of its name without spaces. */
 export function listAlternateKeys(city: SourceCity): string[] {
-  if (city.featureCode !== 'PPLC' && city.population < MIN_POPULATION_FOR_LATIN_NAMES) return [];
+  if (!isNationalCapital(city) && city.population < MIN_POPULATION_FOR_LATIN_NAMES) return [];
   const names = city.alternateNames.filter((name) => isUsefulAlternateName(name, city));
   return [...names.map(foldText), ...addJoinedKeys(listKeys([city.name]))].filter(Boolean);
 }

@@ -1,7 +1,7 @@
 import { foldText } from '@/app/domain/search/foldText';
 
 import { groupItems, selectFirstPerKey } from './collections';
-import type { SourceCity } from './geoNames';
+import { isCapital, type SourceCity } from './geoNames';
 import { getOverrideKey, OVERRIDES } from './overrides';
 import { UTC_TZ_ID, type TimeZone } from './timeZones';
 import { findZoneCity } from './zoneCity';
@@ -17,7 +17,6 @@ const MAX_NAME_LENGTH = 40;
 const MIN_RANKING_POPULATION = 1000;
 const UTC_RANKING_POPULATION = 1_000_000;
 
-const CAPITAL_FEATURE_CODES = ['PPLC', 'PPLG', 'PPLA'];
 /** Districts, and historical, abandoned or destroyed settlements. */
 const EXCLUDED_FEATURE_CODES = ['PPLX', 'PPLA5', 'PPLH', 'PPLCH', 'PPLQ', 'PPLW'];
 const NUMBERED_DISTRICT_PATTERN = / \d/;
@@ -32,7 +31,7 @@ function correctCity(city: SourceCity, currentTzIds: Map<string, string>): Sourc
 }
 
 function isNotable(city: SourceCity): boolean {
-  return city.population >= MIN_POPULATION || CAPITAL_FEATURE_CODES.includes(city.featureCode);
+  return city.population >= MIN_POPULATION || isCapital(city);
 }
 
 function isExcluded(city: SourceCity): boolean {

@@ -1,10 +1,15 @@
 import { foldText } from '@/app/domain/search/foldText';
 
-import type { SourceCity } from './geoNames';
+import { isNationalCapital, type SourceCity } from './geoNames';
 
 /** Returns the folded last segment of tzId, such as "buenos aires". */
 export function getZoneLocation(tzId: string): string {
   return foldText(tzId.slice(tzId.lastIndexOf('/') + 1));
+}
+
+/** Both "Panama" and "Panama City" are named after "panama". */
+export function isNamedAfter(city: SourceCity, foldedName: string): boolean {
+  return [foldedName, `${foldedName} city`].includes(foldText(city.name));
 }
 
 /** Returns the first of zoneCities that tzId is named after. */
@@ -13,15 +18,13 @@ export function findNamesakeCity<T extends SourceCity>(
   zoneCities: T[],
 ): T | undefined {
   const location = getZoneLocation(tzId);
-  const isLocation = (name: string): boolean => foldText(name) === location;
   return (
-    zoneCities.find(
-      (city) => isLocation(city.name.replace(/ City$/, '')) || isLocation(city.name),
-    ) ?? zoneCities.find((city) => city.alternateNames.some(isLocation))
+    zoneCities.find((city) => isNamedAfter(city, location)) ??
+    zoneCities.find((city) => city.alternateNames.map(foldText).includes(location))
   );
 }
 
-/** Returns the zone's own city: its namesake, or else the first of zoneCities. */
+/** Returns the zone's own city: its namesake, the national capital or the first of zoneCities. */
 export function findZoneCity<T extends SourceCity>(tzId: string, zoneCities: T[]): T {
-  return findNamesakeCity(tzId, zoneCities) ?? zoneCities[0];
+  return findNamesakeCity(tzId, zoneCities) ?? zoneCities.find(isNationalCapital) ?? zoneCities[0];
 }

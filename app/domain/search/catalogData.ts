@@ -43,6 +43,7 @@ export type KeyKind =
   | 'countryZone'
   | 'zoneId'
   | 'name'
+  | 'alias'
   | 'regionZone'
   | 'alternateName'
   | 'nameSuffix'

@@ -4,6 +4,7 @@ const LETTER_REPLACEMENTS: Record<string, string> = {
   ð: 'd',
   đ: 'd',
   ə: 'a',
+  ǝ: 'a',
   ħ: 'h',
   ı: 'i',
   ł: 'l',

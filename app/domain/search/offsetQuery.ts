@@ -4,7 +4,7 @@ import { getCatalog } from './catalog';
 import { MAX_RESULT_COUNT } from './catalogData';
 
 const OFFSET_PATTERN =
-  /^(utc|gmt|etc\/gmt)?([+\-−–—])(\d{1,2}?)(?::(\d{0,2})|(\d{2})|[.,](\d{0,2}))?$/;
+  /^(utc|gmt|etc\/gmt)?([+\-−–—])?(\d{1,2}?)(?::(\d{0,2})|(\d{2})|[.,](\d{0,2}))?$/;
 const OFFSET_STEP_MINUTES = 15;
 
 /** Completes a single digit to the next quarter hour, so "+5:4" already means "+5:45". */
@@ -24,14 +24,17 @@ export function parseOffsetQuery(query: string): number | null {
   if (!match) return null;
 
   const [, prefix, sign, hours, colonMinutes, compactMinutes, fraction] = match;
+  if (!prefix && !sign) return null;
+
   const minutes = fraction
     ? Number(`0.${fraction}`) * MINUTES_PER_HOUR
     : parseMinutes(colonMinutes ?? compactMinutes ?? '');
   if (minutes >= MINUTES_PER_HOUR) return null;
 
   const magnitude = Number(hours) * MINUTES_PER_HOUR + minutes;
+  const isPositive = !sign || sign === '+';
   // The Etc/GMT zone ids invert the sign: Etc/GMT+5 is five hours behind UTC.
-  const isAhead = prefix === 'etc/gmt' ? sign !== '+' : sign === '+';
+  const isAhead = prefix === 'etc/gmt' ? !isPositive : isPositive;
   return isAhead ? magnitude : 0 - magnitude;
 }
 

@@ -2,7 +2,7 @@ import { getCatalog } from './catalog';
 import { findByKey, findByPrefix } from './keyIndex';
 import { MATCH_WEIGHTS, type MatchGroup } from './ranking';
 
-const NAME_KINDS = ['name', 'alternateName', 'nameSuffix'] as const;
+const NAME_KINDS = ['name', 'alias', 'alternateName', 'nameSuffix'] as const;
 
 /** Keeps "san m" from ranking San in Mali above San Miguel. */
 const QUALIFIER_PENALTY = 1.5;

@@ -5,6 +5,7 @@ import { foldText } from './foldText';
 import { findByKey, findByPrefix } from './keyIndex';
 import { findCitiesByOffset, parseOffsetQuery } from './offsetQuery';
 import { matchQualifiedQuery } from './qualifiedQuery';
+import { listQueryVariants } from './queryVariants';
 import { MATCH_WEIGHTS, rankMatches, type MatchGroup } from './ranking';
 
 /** In UTF-16 code units. */
@@ -20,6 +21,13 @@ function matchKeys(kind: KeyKind, foldedQuery: string): MatchGroup[] {
   return [exactGroup, { cityIndexes: findByPrefix(index, foldedQuery), weight: prefix }];
 }
 
+function findCitiesByText(foldedQuery: string): number[] {
+  return rankMatches([
+    ...KEY_KINDS.flatMap((kind) => matchKeys(kind, foldedQuery)),
+    ...matchQualifiedQuery(foldedQuery),
+  ]);
+}
+
 /**
  * Returns at most 50 cities, best match first, or none if query exceeds MAX_QUERY_LENGTH.
  * Only an offset query reads now (epoch milliseconds) and the time zone database.
@@ -32,8 +40,9 @@ export function searchCities(query: string, now: number): City[] {
 
   const foldedQuery = foldText(query);
   if (foldedQuery === '') return [];
-  return rankMatches([
-    ...KEY_KINDS.flatMap((kind) => matchKeys(kind, foldedQuery)),
-    ...matchQualifiedQuery(foldedQuery),
-  ]).map(getCityAtIndex);
+  for (const variant of listQueryVariants(foldedQuery)) {
+    const cityIndexes = findCitiesByText(variant);
+    if (cityIndexes.length > 0) return cityIndexes.map(getCityAtIndex);
+  }
+  return [];
 }
