@@ -1,14 +1,13 @@
 import type { Interval } from '../intervals';
 import { type EpochDay, getEpochDay, type WallTime } from './calendar';
-import { findTransition } from './transition';
 import { MS_PER_DAY, MS_PER_HOUR, MS_PER_MINUTE } from './units';
-import { getUtcOffsetMinutes } from './utcOffset';
+import { getOffsetSpan } from './utcOffset';
 
 /** Greater than the magnitude of every UTC offset. */
 const OFFSET_BOUND_MS = 15 * MS_PER_HOUR;
 
 export function getWallTime(tzId: string, instant: number): WallTime {
-  return instant + getUtcOffsetMinutes(tzId, instant) * MS_PER_MINUTE;
+  return instant + getOffsetSpan(tzId, instant).offsetMinutes * MS_PER_MINUTE;
 }
 
 /** Returns the calendar date in tzId at instant. */
@@ -22,19 +21,13 @@ export function getZoneDay(tzId: string, instant: number): EpochDay {
  */
 export function resolveInstant(tzId: string, epochDay: EpochDay, minuteOfDay: number): number {
   const wallTime = epochDay * MS_PER_DAY + minuteOfDay * MS_PER_MINUTE;
-  const offsetBefore = getUtcOffsetMinutes(tzId, wallTime - OFFSET_BOUND_MS);
-  const instantBefore = wallTime - offsetBefore * MS_PER_MINUTE;
-  const offsetAfter = getUtcOffsetMinutes(tzId, instantBefore);
-  if (offsetAfter === offsetBefore) return instantBefore;
-
-  const instantAfter = wallTime - offsetAfter * MS_PER_MINUTE;
-  if (getUtcOffsetMinutes(tzId, instantAfter) === offsetAfter) return instantAfter;
-
-  return findTransition(
-    (instant) => getUtcOffsetMinutes(tzId, instant),
-    instantAfter,
-    instantBefore,
-  );
+  let span = getOffsetSpan(tzId, wallTime - OFFSET_BOUND_MS);
+  let instant = wallTime - span.offsetMinutes * MS_PER_MINUTE;
+  while (instant >= span.endUtc) {
+    span = getOffsetSpan(tzId, span.endUtc);
+    instant = Math.max(span.startUtc, wallTime - span.offsetMinutes * MS_PER_MINUTE);
+  }
+  return instant;
 }
 
 /** Returns the real extent in tzId of dayCount days from epochDay. One day is 22 to 26 hours. */
