@@ -1,11 +1,13 @@
-import type { Interval } from '../intervals';
+import { getDurationMinutes, type Interval } from '../intervals';
 import type { Participant } from '../participant';
 import { buildShift, isWorkDay, type Schedule } from '../shifts';
 import { MS_PER_MINUTE } from '../time/units';
 import { getZoneDay } from '../time/wallTime';
 
-/** A participant's usual hours, on a working day or on a day off. */
-export interface Shift extends Interval {
+/** A participant's usual hours, on a working day or on a day off, in minutes from an origin. */
+export interface Shift {
+  startMinute: number;
+  endMinute: number;
   isDayOff: boolean;
 }
 
@@ -20,21 +22,26 @@ export interface ParticipantFit {
 export const DAY_OFF_PENALTY = 480;
 const EARLY_WEIGHT = 2;
 
-/** Returns the minutes from startUtc to endUtc, or 0 if endUtc is earlier. */
-function getPositiveMinutes(startUtc: number, endUtc: number): number {
-  return endUtc > startUtc ? (endUtc - startUtc) / MS_PER_MINUTE : 0;
+function getEarlyMinutes(shift: Shift, startMinute: number): number {
+  return startMinute < shift.startMinute ? shift.startMinute - startMinute : 0;
 }
 
-/** Returns the penalty of the slot [startUtc, endUtc) against shift. */
-export function computePenalty(shift: Shift, startUtc: number, endUtc: number): number {
-  const earlyMinutes = getPositiveMinutes(startUtc, shift.startUtc);
-  const lateMinutes = getPositiveMinutes(shift.endUtc, endUtc);
-  return EARLY_WEIGHT * earlyMinutes + lateMinutes + (shift.isDayOff ? DAY_OFF_PENALTY : 0);
+function getLateMinutes(shift: Shift, endMinute: number): number {
+  return endMinute > shift.endMinute ? endMinute - shift.endMinute : 0;
+}
+
+/** Returns the penalty of the slot [startMinute, endMinute), which has the origin of shift. */
+export function computePenalty(shift: Shift, startMinute: number, endMinute: number): number {
+  return (
+    EARLY_WEIGHT * getEarlyMinutes(shift, startMinute) +
+    getLateMinutes(shift, endMinute) +
+    (shift.isDayOff ? DAY_OFF_PENALTY : 0)
+  );
 }
 
 /**
- * Returns every shift that can have the lowest penalty for a slot within range, in ascending order.
- * Touching shifts are merged if they have the same isDayOff.
+ * Returns every shift that can have the lowest penalty for a slot within range, in ascending order
+ * and with range.startUtc as the origin. Touching shifts are merged if they have the same isDayOff.
  */
 export function listNearbyShifts(schedule: Schedule, range: Interval): Shift[] {
   // The slot can lie in yesterday's overnight shift, whose predecessor starts a day before that.
@@ -44,11 +51,13 @@ export function listNearbyShifts(schedule: Schedule, range: Interval): Shift[] {
   let previous: Shift | undefined;
   for (let epochDay = firstDay; epochDay <= lastDay; epochDay += 1) {
     const { startUtc, endUtc } = buildShift(schedule, epochDay);
+    const startMinute = (startUtc - range.startUtc) / MS_PER_MINUTE;
+    const endMinute = (endUtc - range.startUtc) / MS_PER_MINUTE;
     const isDayOff = !isWorkDay(schedule, epochDay);
-    if (previous?.endUtc === startUtc && previous.isDayOff === isDayOff) {
-      previous.endUtc = endUtc;
-    } else if (startUtc < endUtc) {
-      previous = { startUtc, endUtc, isDayOff };
+    if (previous?.endMinute === startMinute && previous.isDayOff === isDayOff) {
+      previous.endMinute = endMinute;
+    } else if (startMinute < endMinute) {
+      previous = { startMinute, endMinute, isDayOff };
       shifts.push(previous);
     }
   }
@@ -56,14 +65,15 @@ export function listNearbyShifts(schedule: Schedule, range: Interval): Shift[] {
 }
 
 function getParticipantFit(participant: Participant, slot: Interval): ParticipantFit {
+  const durationMinutes = getDurationMinutes(slot);
   const shifts = listNearbyShifts(participant, slot);
-  const penalties = shifts.map((shift) => computePenalty(shift, slot.startUtc, slot.endUtc));
+  const penalties = shifts.map((shift) => computePenalty(shift, 0, durationMinutes));
   const penalty = Math.min(...penalties);
   const shift = shifts[penalties.indexOf(penalty)];
   return {
     participant,
-    earlyMinutes: getPositiveMinutes(slot.startUtc, shift.startUtc),
-    lateMinutes: getPositiveMinutes(shift.endUtc, slot.endUtc),
+    earlyMinutes: getEarlyMinutes(shift, 0),
+    lateMinutes: getLateMinutes(shift, durationMinutes),
     isDayOff: shift.isDayOff,
     penalty,
   };
