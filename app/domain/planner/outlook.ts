@@ -2,13 +2,13 @@ import { formatShortDate, formatWeekday } from '../format/date';
 import { formatDuration } from '../format/duration';
 import { formatInterval, formatZoneTime } from '../format/time';
 import { getDurationMinutes, type Interval } from '../intervals';
-import { computeOverlap } from '../overlap';
 import type { ClockFormat } from '../settings';
 import type { Schedule } from '../shifts';
 import type { EpochDay } from '../time/calendar';
 import { DAYS_PER_WEEK, MINUTES_PER_DAY, MS_PER_MINUTE } from '../time/units';
-import { getDayRange, getZoneDay } from '../time/wallTime';
-import { listCandidates, listLocalMinima } from './meetingSlots';
+import { getZoneDay } from '../time/wallTime';
+import { type Forecast, getForecast } from './forecast';
+import { listLocalMinima } from './meetingSlots';
 
 export interface Outlook {
   kind: 'alwaysOpen' | 'open' | 'startsToday' | 'next' | 'closestFit';
@@ -27,35 +27,30 @@ export interface OutlookQuery {
   durationMinutes: number;
 }
 
-const WINDOW_LOOKAHEAD_DAYS = 14;
+function findCommonWindow(forecast: Forecast, deviceTzId: string, now: number): Outlook | null {
+  const window = forecast.windows.find(({ endUtc }) => endUtc > now);
+  if (!window) return null;
 
-function findCommonWindow({ zones, deviceTzId, now }: OutlookQuery): Outlook | null {
-  const today = getZoneDay(deviceTzId, now);
-  const lastDay = today + WINDOW_LOOKAHEAD_DAYS;
-  // The extra day holds the end of a window that starts on lastDay and crosses midnight.
-  const { endUtc } = getDayRange(deviceTzId, lastDay + 1);
-  const interval = computeOverlap(zones, { startUtc: now, endUtc }).intervals.at(0);
-  if (!interval) return null;
-
+  const interval = { startUtc: Math.max(now, window.startUtc), endUtc: window.endUtc };
   const day = getZoneDay(deviceTzId, interval.startUtc);
-  if (day > lastDay) return null;
-  if (day > today) return { kind: 'next', day, interval, now };
+  if (day > getZoneDay(deviceTzId, now)) return { kind: 'next', day, interval, now };
   if (interval.startUtc > now) return { kind: 'startsToday', day, interval, now };
-  return { kind: interval.endUtc === endUtc ? 'alwaysOpen' : 'open', day, interval, now };
+  if (interval.endUtc < forecast.horizonUtc) return { kind: 'open', day, interval, now };
+  return { kind: 'alwaysOpen', day, interval, now };
 }
 
-/** Schedules repeat weekly, so the rest of today and the next 7 days contain every fit. */
-function findClosestFit({ zones, deviceTzId, now, durationMinutes }: OutlookQuery): Outlook | null {
-  const range = getDayRange(deviceTzId, getZoneDay(deviceTzId, now), 1 + DAYS_PER_WEEK);
-  const candidates = listCandidates({ participants: zones, durationMinutes, now }, range);
-  const interval = listLocalMinima(candidates, range).at(0);
+function findClosestFit(forecast: Forecast, deviceTzId: string, now: number): Outlook | null {
+  const candidates = forecast.getCandidates().filter(({ startUtc }) => startUtc >= now);
+  const interval = listLocalMinima(candidates, forecast.candidateRange).at(0);
   if (!interval) return null;
   return { kind: 'closestFit', day: getZoneDay(deviceTzId, interval.startUtc), interval, now };
 }
 
 /** Returns the next common window of zones, or else their closest fit. No zones give null. */
 export function getOverlapOutlook(query: OutlookQuery): Outlook | null {
-  return findCommonWindow(query) ?? findClosestFit(query);
+  const { deviceTzId, now } = query;
+  const forecast = getForecast({ ...query, today: getZoneDay(deviceTzId, now) });
+  return findCommonWindow(forecast, deviceTzId, now) ?? findClosestFit(forecast, deviceTzId, now);
 }
 
 /** Returns "Mon", or "Mon 25 Jan" if instant is 7 or more device days after now. */

@@ -9,9 +9,9 @@ const DEVICE_TZ_ID = 'Europe/London';
 const LONDON_AND_NEW_YORK = [createZone('Europe/London'), createZone('America/New_York')];
 const LONDON_AND_TOKYO = [createZone('Europe/London'), createZone('Asia/Tokyo')];
 
-function getOutlook(zones, now) {
+function getOutlook(zones, now, overrides = {}) {
   const query = { zones, deviceTzId: DEVICE_TZ_ID, now: Date.parse(now), durationMinutes: 60 };
-  return getOverlapOutlook(query);
+  return getOverlapOutlook({ ...query, ...overrides });
 }
 
 function getOutlookText(zones, now, clockFormat = '24h') {
@@ -111,6 +111,21 @@ describe('without a common window', () => {
       }),
     );
   });
+});
+
+test.each([
+  ['the time', { now: Date.parse('2027-01-13T09:00Z') }, 'Thu 08:30–09:30'],
+  ['the date', { now: Date.parse('2027-07-14T06:00Z') }, 'Wed 08:45–09:45'],
+  ['the device zone', { deviceTzId: 'Asia/Tokyo' }, 'Wed 17:30–18:30'],
+  ['the duration', { durationMinutes: 30 }, 'Wed 08:45–09:15'],
+  ['a zone', { zones: [LONDON_AND_TOKYO[0], createZone('Asia/Sakhalin')] }, 'Wed 08:15–09:15'],
+])('follows a change of %s between two calls', (_name, changes, expected) => {
+  const now = '2027-01-13T07:00Z';
+  getOutlook(LONDON_AND_TOKYO, now);
+
+  const outlook = getOutlook(LONDON_AND_TOKYO, now, changes);
+
+  expect(formatOutlook(outlook, changes.deviceTzId ?? DEVICE_TZ_ID, '24h')).toContain(expected);
 });
 
 test('returns null for no zones', () => {
