@@ -2,6 +2,8 @@ import { MINUTES_PER_HOUR } from '../time/units';
 import { formatCount, formatSign } from './text';
 import { formatClockDigits, padTwoDigits } from './time';
 
+const textsByOffset = new Map<number, string>();
+
 function splitMinutes(totalMinutes: number): { hours: number; minutes: number } {
   return {
     hours: Math.floor(totalMinutes / MINUTES_PER_HOUR),
@@ -31,7 +33,12 @@ export function formatSpokenDuration(totalMinutes: number): string {
 
 /** Returns "UTC+05:30". */
 export function formatUtcOffset(offsetMinutes: number): string {
-  return `UTC${formatSign(offsetMinutes)}${formatClockDigits(Math.abs(offsetMinutes), '24h')}`;
+  let text = textsByOffset.get(offsetMinutes);
+  if (text === undefined) {
+    text = `UTC${formatSign(offsetMinutes)}${formatClockDigits(Math.abs(offsetMinutes), '24h')}`;
+    textsByOffset.set(offsetMinutes, text);
+  }
+  return text;
 }
 
 /** Returns the difference between two zones: "−5h" or "+5h 30m". */
