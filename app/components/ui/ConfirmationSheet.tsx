@@ -1,0 +1,46 @@
+import type { ReactNode } from 'react';
+
+import { Button, ButtonRow, buttonWidths } from './Button';
+import { IconCircle, type IconName } from './Icon';
+import { Sheet, SheetBody, type SheetProps, SheetTitle } from './Sheet';
+import { Text } from './Text';
+
+interface ConfirmationSheetProps extends SheetProps {
+  icon: IconName;
+  title: string;
+  message: string;
+  cancelLabel?: string;
+  confirmLabel: string;
+  onConfirm: () => void;
+}
+
+/** Asks before an action that destroys data. */
+export function ConfirmationSheet({
+  isVisible,
+  onClose,
+  icon,
+  title,
+  message,
+  cancelLabel = 'Cancel',
+  confirmLabel,
+  onConfirm,
+}: ConfirmationSheetProps): ReactNode {
+  return (
+    <Sheet isVisible={isVisible} onClose={onClose}>
+      <SheetBody>
+        <IconCircle name={icon} accent="red" />
+        <SheetTitle>{title}</SheetTitle>
+        <Text color="secondary">{message}</Text>
+      </SheetBody>
+      <ButtonRow>
+        <Button label={cancelLabel} onPress={onClose} style={buttonWidths.single} />
+        <Button
+          label={confirmLabel}
+          variant="destructive"
+          onPress={onConfirm}
+          style={buttonWidths.single}
+        />
+      </ButtonRow>
+    </Sheet>
+  );
+}

@@ -1,0 +1,48 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { spacing } from '@/app/constants/theme';
+
+import { IconButton } from './Button';
+import { Text } from './Text';
+import { TextField } from './TextField';
+
+interface SearchFieldProps {
+  label: string;
+  placeholder: string;
+  value: string;
+  onChangeText: (value: string) => void;
+  autoFocus?: boolean;
+  testID?: string;
+}
+
+export function SearchField(props: SearchFieldProps): ReactNode {
+  return (
+    <TextField
+      autoCapitalize="none"
+      returnKeyType="search"
+      prefix={
+        <Text aria-hidden variant="input" color="amber" isBold>
+          {'>'}
+        </Text>
+      }
+      suffix={
+        props.value !== '' && (
+          <View style={styles.clearButton}>
+            <IconButton
+              label="Clear"
+              icon="close-circle"
+              variant="plain"
+              onPress={() => props.onChangeText('')}
+            />
+          </View>
+        )
+      }
+      {...props}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  clearButton: { marginRight: -spacing.sm },
+});
