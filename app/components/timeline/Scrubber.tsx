@@ -1,0 +1,85 @@
+import { type ReactNode, useCallback, useState } from 'react';
+import { View } from 'react-native';
+import { GestureDetector } from 'react-native-gesture-handler';
+
+import { useServices } from '@/app/contexts/AppContext';
+import { formatZoneTime } from '@/app/domain/format/time';
+import { getDurationMinutes } from '@/app/domain/intervals';
+import { MS_PER_MINUTE, STEP_MINUTES } from '@/app/domain/time/units';
+import { getCursorInstant, snapCursorMinute, type TimelineDay } from '@/app/domain/timeline';
+import { useSetting } from '@/app/hooks/useAppState';
+import { useCurrentMinute } from '@/app/hooks/useClock';
+
+import { getAdjustableProps } from '../ui/adjustableProps';
+import { ScrubCursor } from './ScrubCursor';
+import { Timeline } from './Timeline';
+import { TimelineBar } from './TimelineBar';
+import { useScrubGesture } from './useScrubGesture';
+
+interface ScrubberProps {
+  day: TimelineDay;
+  cursorMinute: number | null;
+  onChange: (cursorMinute: number) => void;
+  /** Highlights a meeting of this length from the cursor on. */
+  durationMinutes?: number;
+}
+
+/** A Timeline with a cursor that a tap, a drag or a screen reader sets. */
+export function Scrubber({
+  day,
+  cursorMinute,
+  onChange,
+  durationMinutes = 0,
+}: ScrubberProps): ReactNode {
+  const { haptics } = useServices();
+  const clockFormat = useSetting('clockFormat');
+  const now = useCurrentMinute();
+  const [trackWidth, setTrackWidth] = useState(0);
+  const dayMinutes = getDurationMinutes(day.range);
+
+  const handleSnap = useCallback(
+    (minute: number) => {
+      haptics.playTick();
+      onChange(minute);
+    },
+    [haptics, onChange],
+  );
+  const { gesture, displayedMinute } = useScrubGesture({
+    trackWidth,
+    dayMinutes,
+    cursorMinute,
+    onSnap: handleSnap,
+  });
+
+  const minute = cursorMinute ?? (now - day.range.startUtc) / MS_PER_MINUTE;
+  const time = formatZoneTime(day.deviceTzId, getCursorInstant(day.range, minute), clockFormat);
+  const adjustableProps = getAdjustableProps(
+    'Timeline',
+    cursorMinute === null ? `Now, ${time}` : time,
+    (direction) => handleSnap(snapCursorMinute(minute + direction * STEP_MINUTES, dayMinutes)),
+  );
+
+  return (
+    <Timeline
+      day={day}
+      bar={
+        <GestureDetector gesture={gesture}>
+          <View
+            testID="timeline-bar"
+            onLayout={({ nativeEvent }) => setTrackWidth(nativeEvent.layout.width)}
+            {...adjustableProps}
+          >
+            <TimelineBar day={day} />
+          </View>
+        </GestureDetector>
+      }
+      cursor={
+        <ScrubCursor
+          minute={displayedMinute}
+          pointsPerMinute={trackWidth / dayMinutes}
+          rangeMinutes={Math.min(durationMinutes, dayMinutes - minute)}
+        />
+      }
+    />
+  );
+}

@@ -1,0 +1,56 @@
+import { memo, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { getTint } from '@/app/constants/theme';
+import type { TimelineDay } from '@/app/domain/timeline';
+import { useScreenLayout } from '@/app/hooks/useScreenLayout';
+
+import { RowList } from '../ui/RowList';
+import { getTrackExtent } from './geometry';
+import { TimelineRow } from './TimelineRow';
+
+const ROW_HEIGHT = 18;
+
+/** Ends in half a row, which shows that the list scrolls. */
+function getMaxRowCount(scaledHeight: number): number {
+  if (scaledHeight >= 760) return 6.5;
+  if (scaledHeight >= 640) return 4.5;
+  if (scaledHeight >= 520) return 3.5;
+  return scaledHeight >= 400 ? 2.5 : 1.5;
+}
+
+interface TimelineRowsProps {
+  day: TimelineDay;
+  labelWidth: number;
+}
+
+export const TimelineRows = memo(function TimelineRows({
+  day,
+  labelWidth,
+}: TimelineRowsProps): ReactNode {
+  const { fontScale, scaledHeight } = useScreenLayout();
+  const rowHeight = Math.ceil(ROW_HEIGHT * fontScale);
+  const rowCount = Math.min(day.participants.length, getMaxRowCount(scaledHeight));
+  return (
+    <View>
+      <View style={[StyleSheet.absoluteFill, { left: labelWidth }]}>
+        {day.overlap.intervals.map((interval) => {
+          const { x, width } = getTrackExtent(interval, day.range);
+          return <View key={x} style={[styles.overlapColumn, { left: x, width }]} />;
+        })}
+      </View>
+      <RowList
+        height={rowCount * rowHeight}
+        data={day.participants}
+        keyExtractor={(participant) => participant.id}
+        renderItem={({ item }) => (
+          <TimelineRow participant={item} day={day} height={rowHeight} labelWidth={labelWidth} />
+        )}
+      />
+    </View>
+  );
+});
+
+const styles = StyleSheet.create({
+  overlapColumn: { position: 'absolute', top: 0, bottom: 0, ...getTint('amber') },
+});
