@@ -1,0 +1,72 @@
+import { type ReactNode, useMemo } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { IconButton } from '@/app/components/ui/Button';
+import { layoutStyles } from '@/app/components/ui/layoutStyles';
+import { Text } from '@/app/components/ui/Text';
+import { Touchable } from '@/app/components/ui/Touchable';
+import { TOUCH_TARGET_SIZE } from '@/app/constants/theme';
+import { formatOverlap } from '@/app/domain/format/overlap';
+import { expandAbbreviations } from '@/app/domain/format/speech';
+import { formatCount } from '@/app/domain/format/text';
+import { formatOutlook, getOverlapOutlook } from '@/app/domain/planner/outlook';
+import type { EpochDay } from '@/app/domain/time/calendar';
+import type { TimelineDay } from '@/app/domain/timeline';
+import { useSetting } from '@/app/hooks/useAppState';
+import { useCurrentMinute, useToday } from '@/app/hooks/useClock';
+
+interface OverlapSummaryProps {
+  day: TimelineDay;
+  unavailableZoneCount: number;
+  onOpenPlanner: (plannerDay: EpochDay) => void;
+}
+
+export function OverlapSummary({
+  day,
+  unavailableZoneCount,
+  onOpenPlanner,
+}: OverlapSummaryProps): ReactNode {
+  const { participants, deviceTzId, overlap } = day;
+  const now = useCurrentMinute();
+  const today = useToday();
+  const clockFormat = useSetting('clockFormat');
+  const durationMinutes = useSetting('plannerDurationMinutes');
+  const outlook = useMemo(
+    () => getOverlapOutlook({ zones: participants, deviceTzId, now, durationMinutes }),
+    [participants, deviceTzId, now, durationMinutes],
+  );
+
+  const title = formatOverlap(deviceTzId, overlap, clockFormat);
+  const details = outlook ? [formatOutlook(outlook, deviceTzId, clockFormat)] : [];
+  if (unavailableZoneCount > 0)
+    details.push(`${formatCount(unavailableZoneCount, 'zone')} left out`);
+
+  function openPlanner(): void {
+    onOpenPlanner(outlook?.day ?? today);
+  }
+
+  return (
+    <View style={layoutStyles.row}>
+      <Touchable
+        label={expandAbbreviations([title, ...details].join('. '))}
+        accessibilityHint="Opens the planner on that day"
+        onPress={openPlanner}
+        style={styles.text}
+      >
+        <Text testID="overlap-summary" color={overlap.totalMinutes > 0 ? 'amber' : 'text'} isBold>
+          {title}
+        </Text>
+        {details.map((detail) => (
+          <Text key={detail} variant="caption" color="secondary">
+            {detail}
+          </Text>
+        ))}
+      </Touchable>
+      <IconButton label="Plan a call" icon="calendar-outline" onPress={openPlanner} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  text: { flex: 1, minHeight: TOUCH_TARGET_SIZE, justifyContent: 'center' },
+});
