@@ -13,7 +13,10 @@ function createPlatformProject(platform) {
   return {
     displayName: platform,
     preset: `jest-expo/${platform}`,
-    testMatch: ['<rootDir>/test/{acceptance,device}/**/*.test.{ts,tsx}'],
+    testMatch: [
+      '<rootDir>/test/{acceptance,device}/**/*.test.{ts,tsx}',
+      `<rootDir>/test/acceptance/**/*.test.${platform}.ts`,
+    ],
     resolver: 'react-native-worklets/jest/resolver',
     setupFiles: ['react-native-gesture-handler/jestSetup'],
     setupFilesAfterEnv: ['<rootDir>/test/support/setUpPlatformTests.ts'],
