@@ -6,7 +6,7 @@ import { serializeValue, SETTINGS_KEY, ZONES_KEY } from '@/app/store/storageForm
 import { createFakeServices } from '@/test/fakes/createFakeServices';
 import { InMemoryStorage } from '@/test/fakes/InMemoryStorage';
 
-import { flushTimers } from './userActions';
+import { flushTimers, pressButton } from './userActions';
 
 /** Returns the storage of a user who has finished the setup. */
 export function createUserStorage(zones = [], settings = {}) {
@@ -41,6 +41,12 @@ export async function renderApp({ zones, settings, now, deviceTzId, ...overrides
 
 export function renderFreshInstall() {
   return renderApp({ storage: new InMemoryStorage() });
+}
+
+export async function renderPlanner(options) {
+  const services = await renderApp(options);
+  await pressButton('Plan a call');
+  return services;
 }
 
 /** Discards the state in memory and launches the app on the same services. */
