@@ -1,13 +1,7 @@
 import type { ReactNode } from 'react';
 import { Text as NativeText, StyleSheet } from 'react-native';
 
-import {
-  type ColorName,
-  colors,
-  fonts,
-  MAX_DIGIT_FONT_SCALE,
-  typography,
-} from '@/app/constants/theme';
+import { type ColorName, colors, fonts, maxFontScales, typography } from '@/app/constants/theme';
 import { formatClockDigits, formatDayPeriod, padTwoDigits } from '@/app/domain/format/time';
 import { getMinuteOfDay } from '@/app/domain/time/calendar';
 import { MS_PER_MINUTE, MS_PER_SECOND } from '@/app/domain/time/units';
@@ -16,35 +10,45 @@ import { useSetting } from '@/app/hooks/useAppState';
 import { useCurrentSecond } from '@/app/hooks/useClock';
 
 import { Text } from './ui/Text';
+import { NO_BREAK_SPACE } from './ui/TimeText';
 
-const SECONDS_FONT_SIZES = {
-  display: typography.header.fontSize,
-  title: typography.input.fontSize,
+const VARIANTS = {
+  display: { secondsFontSize: typography.header.fontSize, maxScale: maxFontScales.deviceClock },
+  title: { secondsFontSize: typography.input.fontSize, maxScale: maxFontScales.clock },
 };
 
 interface ClockTextProps {
   tzId: string;
-  variant: keyof typeof SECONDS_FONT_SIZES;
+  variant: keyof typeof VARIANTS;
   color?: ColorName;
+  /** Pads "9:59" to the width of "10:00", so that adjacent text does not reflow. */
+  hasFixedWidth?: boolean;
 }
 
 /** The live HH:MM:SS of tzId. No other component renders on every tick. */
-export function ClockText({ tzId, variant, color }: ClockTextProps): ReactNode {
+export function ClockText({
+  tzId,
+  variant,
+  color,
+  hasFixedWidth = false,
+}: ClockTextProps): ReactNode {
+  const { secondsFontSize, maxScale } = VARIANTS[variant];
   const clockFormat = useSetting('clockFormat');
   const wallTime = getWallTime(tzId, useCurrentSecond());
   const minuteOfDay = getMinuteOfDay(wallTime);
+  const digits = formatClockDigits(minuteOfDay, clockFormat);
   const second = (wallTime % MS_PER_MINUTE) / MS_PER_SECOND;
   return (
-    <Text variant={variant} color={color} maxFontSizeMultiplier={MAX_DIGIT_FONT_SCALE}>
-      {formatClockDigits(minuteOfDay, clockFormat)}
+    <Text variant={variant} color={color} maxFontSizeMultiplier={maxScale}>
+      {hasFixedWidth ? digits.padStart('10:00'.length, NO_BREAK_SPACE) : digits}
       <NativeText
-        maxFontSizeMultiplier={MAX_DIGIT_FONT_SCALE}
-        style={[styles.seconds, { fontSize: SECONDS_FONT_SIZES[variant] }]}
+        maxFontSizeMultiplier={maxScale}
+        style={[styles.seconds, { fontSize: secondsFontSize }]}
       >
         {`:${padTwoDigits(second)}`}
       </NativeText>
       {clockFormat === '12h' && (
-        <NativeText maxFontSizeMultiplier={MAX_DIGIT_FONT_SCALE} style={styles.dayPeriod}>
+        <NativeText maxFontSizeMultiplier={maxScale} style={styles.dayPeriod}>
           {` ${formatDayPeriod(minuteOfDay)}`}
         </NativeText>
       )}

@@ -63,19 +63,25 @@ function LiveContent({ zone, time }: { zone: ZoneDraft; time: ZoneTime }): React
       <View style={!isLargeText && layoutStyles.row}>
         <Text
           variant="label"
-          numberOfLines={isLargeText ? 4 : 2}
+
           style={!isLargeText && layoutStyles.fill}
         >
           {zone.label}
         </Text>
         <ClockText
           tzId={zone.tzId}
+          hasFixedWidth={!isLargeText}
           variant="title"
           color={time.status.kind === 'on' ? 'text' : 'dimmed'}
         />
       </View>
       <View style={!isLargeText && styles.location}>
-        <Text variant="caption" color="secondary" numberOfLines={1} style={layoutStyles.shrink}>
+        <Text
+          variant="caption"
+          color="secondary"
+          numberOfLines={isLargeText ? undefined : 1}
+          style={layoutStyles.shrink}
+        >
           {zone.cityName}
         </Text>
         <View style={[layoutStyles.wrappingRow, styles.offsets]}>
@@ -115,9 +121,9 @@ function UnavailableContent({ zone }: { zone: ZoneDraft }): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  tile: { paddingTop: spacing.xs, paddingBottom: spacing.sm, borderRadius: radii.md },
+  tile: { paddingTop: 6, paddingBottom: spacing.sm, borderRadius: radii.md },
   location: { flexDirection: 'row', marginTop: -spacing.xxs },
   offsets: { flexGrow: 1 },
   footer: { marginTop: spacing.xxs, rowGap: spacing.xxs },
-  unavailable: { gap: spacing.xxs, paddingTop: spacing.xs },
+  unavailable: { gap: spacing.xxs, paddingVertical: spacing.xs },
 });

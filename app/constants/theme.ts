@@ -19,7 +19,7 @@ export const colors = {
 } as const;
 
 /** From few participants working to nearly all. */
-export const coverageShades = ['#333336', '#3E3E42', '#4A4A4F', '#5A5A60', '#6C6C72', '#84848B'];
+export const coverageShades = ['#3A3A3E', '#45454A', '#56565C', '#6C6C72', '#808087', '#94949B'];
 
 export type ColorName = keyof typeof colors;
 export type AccentName = 'amber' | 'green' | 'blue' | 'red';
@@ -50,7 +50,7 @@ export const typography = {
 export type TextVariant = keyof typeof typography;
 
 /** Applies to clock digits and axis labels. All other text follows the system font scale. */
-export const MAX_DIGIT_FONT_SCALE = 1.25;
+export const maxFontScales = { deviceClock: 1.15, clock: 1.75, wheel: 1.25, axis: 1.25 } as const;
 
 export const TOUCH_TARGET_SIZE = 44;
 export const TRANSITION_MS = 200;

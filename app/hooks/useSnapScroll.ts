@@ -47,6 +47,8 @@ export function useSnapScroll({
   );
 
   function handleScroll({ nativeEvent }: NativeSyntheticEvent<NativeScrollEvent>): void {
+    // An event that arrives after the ScrollView has unmounted has no valid offset.
+    if (!scrollViewRef.current) return;
     const position = Math.round(nativeEvent.contentOffset[axis] / itemSize);
     const nearestIndex = Math.min(Math.max(position, 0), itemCount - 1);
     if (targetIndexRef.current === nearestIndex) targetIndexRef.current = null;

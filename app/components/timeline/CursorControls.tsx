@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { MAX_DIGIT_FONT_SCALE, spacing } from '@/app/constants/theme';
+import { maxFontScales, spacing } from '@/app/constants/theme';
 import { formatZoneTime } from '@/app/domain/format/time';
 import { getDurationMinutes } from '@/app/domain/intervals';
 import { STEP_MINUTES } from '@/app/domain/time/units';
@@ -36,7 +36,7 @@ export function CursorControls({
   return (
     <View style={!isLargeText && layoutStyles.row}>
       <View accessible testID="cursor-time" style={!isLargeText && layoutStyles.fill}>
-        <Text variant="title" maxFontSizeMultiplier={MAX_DIGIT_FONT_SCALE}>
+        <Text variant="title" maxFontSizeMultiplier={maxFontScales.clock}>
           {formatZoneTime(day.deviceTzId, getCursorInstant(day.range, cursorMinute), clockFormat)}
         </Text>
         <Text variant="caption" color="secondary" numberOfLines={1}>

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { MAX_DIGIT_FONT_SCALE } from '@/app/constants/theme';
+import { maxFontScales } from '@/app/constants/theme';
 import { formatAxisHour } from '@/app/domain/format/time';
 import type { Interval } from '@/app/domain/intervals';
 import type { HourTick } from '@/app/domain/timeline';
@@ -21,7 +21,7 @@ export function AxisLabel({ hour }: { hour: number }): ReactNode {
       variant="status"
       color="secondary"
       align="center"
-      maxFontSizeMultiplier={MAX_DIGIT_FONT_SCALE}
+      maxFontSizeMultiplier={maxFontScales.axis}
     >
       {formatAxisHour(hour, clockFormat)}
     </Text>

@@ -5,18 +5,17 @@ import { getTint } from '@/app/constants/theme';
 import type { TimelineDay } from '@/app/domain/timeline';
 import { useScreenLayout } from '@/app/hooks/useScreenLayout';
 
-import { RowList } from '../ui/RowList';
+import { getVisibleRowCount, RowList } from '../ui/RowList';
 import { getTrackExtent } from './geometry';
 import { TimelineRow } from './TimelineRow';
 
 const ROW_HEIGHT = 18;
 
-/** Ends in half a row, which shows that the list scrolls. */
 function getMaxRowCount(scaledHeight: number): number {
-  if (scaledHeight >= 760) return 6.5;
-  if (scaledHeight >= 640) return 4.5;
-  if (scaledHeight >= 520) return 3.5;
-  return scaledHeight >= 400 ? 2.5 : 1.5;
+  if (scaledHeight >= 760) return 7;
+  if (scaledHeight >= 640) return 5;
+  if (scaledHeight >= 520) return 4;
+  return scaledHeight >= 400 ? 3 : 2;
 }
 
 interface TimelineRowsProps {
@@ -30,7 +29,7 @@ export const TimelineRows = memo(function TimelineRows({
 }: TimelineRowsProps): ReactNode {
   const { fontScale, scaledHeight } = useScreenLayout();
   const rowHeight = Math.ceil(ROW_HEIGHT * fontScale);
-  const rowCount = Math.min(day.participants.length, getMaxRowCount(scaledHeight));
+  const rowCount = getVisibleRowCount(day.participants.length, getMaxRowCount(scaledHeight));
   return (
     <View>
       <View style={[StyleSheet.absoluteFill, { left: labelWidth }]}>

@@ -88,7 +88,8 @@ export function ButtonRow({ children }: { children: ReactNode }): ReactNode {
 
 /** The share of a ButtonRow that a button takes. */
 export const buttonWidths = StyleSheet.create({
-  single: { flexGrow: 1 },
+  narrow: { flexGrow: 1 },
+  half: { flexGrow: 1, minWidth: '48%' },
   wide: { flexGrow: 5 },
 });
 

@@ -1,8 +1,9 @@
 import type { ReactNode } from 'react';
 
 import { Button, ButtonRow, buttonWidths } from './Button';
+import { Heading } from './Heading';
 import { IconCircle, type IconName } from './Icon';
-import { Sheet, SheetBody, type SheetProps, SheetTitle } from './Sheet';
+import { Sheet, SheetBody, type SheetProps } from './Sheet';
 import { Text } from './Text';
 
 interface ConfirmationSheetProps extends SheetProps {
@@ -29,16 +30,16 @@ export function ConfirmationSheet({
     <Sheet isVisible={isVisible} onClose={onClose}>
       <SheetBody>
         <IconCircle name={icon} accent="red" />
-        <SheetTitle>{title}</SheetTitle>
+        <Heading>{title}</Heading>
         <Text color="secondary">{message}</Text>
       </SheetBody>
       <ButtonRow>
-        <Button label={cancelLabel} onPress={onClose} style={buttonWidths.single} />
+        <Button label={cancelLabel} onPress={onClose} style={buttonWidths.half} />
         <Button
           label={confirmLabel}
           variant="destructive"
           onPress={onConfirm}
-          style={buttonWidths.single}
+          style={buttonWidths.half}
         />
       </ButtonRow>
     </Sheet>

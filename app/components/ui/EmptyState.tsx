@@ -2,7 +2,9 @@ import type { ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { spacing } from '@/app/constants/theme';
+import { useScreenLayout } from '@/app/hooks/useScreenLayout';
 
+import { Heading } from './Heading';
 import { IconCircle, type IconName } from './Icon';
 import { Text } from './Text';
 
@@ -20,15 +22,16 @@ export function ScreenEmptyState({
   message,
   children,
 }: MessageProps & { illustration: ReactNode }): ReactNode {
+  const { isShort } = useScreenLayout();
   return (
     <ScrollView
       alwaysBounceVertical={false}
       contentContainerStyle={[styles.container, styles.screen]}
     >
-      <View style={styles.illustration}>{illustration}</View>
-      <Text role="heading" variant="title" align="center">
+      {!isShort && <View style={styles.illustration}>{illustration}</View>}
+      <Heading variant="title" align="center">
         {title}
-      </Text>
+      </Heading>
       <Text color="secondary" align="center">
         {message}
       </Text>
@@ -63,7 +66,7 @@ const styles = StyleSheet.create({
   screen: {
     flexGrow: 1,
     justifyContent: 'center',
-    paddingHorizontal: spacing.xl,
+    paddingHorizontal: spacing.lg,
     paddingBottom: spacing.xxl,
   },
   illustration: { marginBottom: spacing.ms },

@@ -12,6 +12,11 @@ interface RowListProps<Item> extends FlashListProps<Item> {
   height: number;
 }
 
+/** A list of more than maxRowCount rows ends in half a row, which shows that it scrolls. */
+export function getVisibleRowCount(rowCount: number, maxRowCount: number): number {
+  return rowCount <= maxRowCount ? rowCount : maxRowCount - 0.5;
+}
+
 /** A virtualized list inside a panel or a sheet. */
 export function RowList<Item>({ height, ...props }: RowListProps<Item>): ReactNode {
   return (

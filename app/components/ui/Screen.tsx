@@ -5,8 +5,8 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colors, spacing } from '@/app/constants/theme';
 
 import { IconButton } from './Button';
+import { Heading } from './Heading';
 import { layoutStyles } from './layoutStyles';
-import { Text } from './Text';
 
 interface ScreenProps {
   children: ReactNode;
@@ -45,9 +45,7 @@ export function ScreenHeader({ title, onBack, children }: ScreenHeaderProps): Re
   return (
     <View style={styles.header}>
       <IconButton label="Back" icon="chevron-back" onPress={onBack} />
-      <Text role="heading" variant="header" style={layoutStyles.fill}>
-        {title}
-      </Text>
+      <Heading style={layoutStyles.fill}>{title}</Heading>
       {children}
     </View>
   );

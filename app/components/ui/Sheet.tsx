@@ -7,7 +7,6 @@ import { colors, spacing, TRANSITION_MS } from '@/app/constants/theme';
 
 import { BottomPanel } from './BottomPanel';
 import { layoutStyles } from './layoutStyles';
-import { Text } from './Text';
 
 export interface SheetProps {
   isVisible: boolean;
@@ -68,14 +67,6 @@ export function SheetBody({ children }: { children: ReactNode }): ReactNode {
     <ScrollView alwaysBounceVertical={false} contentContainerStyle={layoutStyles.stack}>
       {children}
     </ScrollView>
-  );
-}
-
-export function SheetTitle({ children }: { children: string }): ReactNode {
-  return (
-    <Text role="heading" variant="header">
-      {children}
-    </Text>
   );
 }
 

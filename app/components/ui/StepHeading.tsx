@@ -1,8 +1,10 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
+import { Heading } from './Heading';
 import { layoutStyles } from './layoutStyles';
 import { Text } from './Text';
+import { TimeText } from './TimeText';
 
 interface StepHeadingProps {
   step: string;
@@ -16,10 +18,8 @@ export function StepHeading({ step, title, description }: StepHeadingProps): Rea
       <Text variant="overline" color="amber">
         {step}
       </Text>
-      <Text role="heading" variant="title">
-        {title}
-      </Text>
-      <Text color="secondary">{description}</Text>
+      <Heading variant="title">{title}</Heading>
+      <TimeText color="secondary">{description}</TimeText>
     </View>
   );
 }

@@ -3,7 +3,7 @@ import { Pressable, ScrollView, StyleSheet, View } from 'react-native';
 
 import {
   getTint,
-  MAX_DIGIT_FONT_SCALE,
+  maxFontScales,
   PRESSED_OPACITY,
   radii,
   spacing,
@@ -110,7 +110,7 @@ const WheelRow = memo(function WheelRow({
       <Text
         variant={isSelected ? 'header' : 'input'}
         color={isSelected ? 'amber' : 'secondary'}
-        maxFontSizeMultiplier={MAX_DIGIT_FONT_SCALE}
+        maxFontSizeMultiplier={maxFontScales.wheel}
       >
         {text}
       </Text>

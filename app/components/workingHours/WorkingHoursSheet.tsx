@@ -3,7 +3,8 @@ import { type ReactNode, useCallback, useState } from 'react';
 import type { WorkingHours } from '@/app/domain/shifts';
 
 import { Button } from '../ui/Button';
-import { Sheet, SheetBody, SheetTitle } from '../ui/Sheet';
+import { Heading } from '../ui/Heading';
+import { Sheet, SheetBody } from '../ui/Sheet';
 import { Text } from '../ui/Text';
 import { WorkingHoursPicker } from './WorkingHoursPicker';
 
@@ -42,7 +43,7 @@ export function WorkingHoursSheet({
   return (
     <Sheet isVisible={isVisible} onClose={handleClose}>
       <SheetBody>
-        <SheetTitle>{title}</SheetTitle>
+        <Heading>{title}</Heading>
         <Text variant="caption" color="secondary">
           {subtitle}
         </Text>

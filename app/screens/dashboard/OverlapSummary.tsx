@@ -1,9 +1,10 @@
 import { type ReactNode, useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { OverlapTitle } from '@/app/components/timeline/OverlapTitle';
 import { IconButton } from '@/app/components/ui/Button';
 import { layoutStyles } from '@/app/components/ui/layoutStyles';
-import { Text } from '@/app/components/ui/Text';
+import { TimeText } from '@/app/components/ui/TimeText';
 import { Touchable } from '@/app/components/ui/Touchable';
 import { TOUCH_TARGET_SIZE } from '@/app/constants/theme';
 import { formatOverlap } from '@/app/domain/format/overlap';
@@ -53,13 +54,11 @@ export function OverlapSummary({
         onPress={openPlanner}
         style={styles.text}
       >
-        <Text testID="overlap-summary" color={overlap.totalMinutes > 0 ? 'amber' : 'text'} isBold>
-          {title}
-        </Text>
-        {details.map((detail) => (
-          <Text key={detail} variant="caption" color="secondary">
+        <OverlapTitle day={day} testID="overlap-summary" />
+        {details.map((detail, index) => (
+          <TimeText key={index} variant="caption" color="secondary">
             {detail}
-          </Text>
+          </TimeText>
         ))}
       </Touchable>
       <IconButton label="Plan a call" icon="calendar-outline" onPress={openPlanner} />

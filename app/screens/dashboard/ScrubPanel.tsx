@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { CursorControls } from '@/app/components/timeline/CursorControls';
 import { Button } from '@/app/components/ui/Button';
-import { RowList } from '@/app/components/ui/RowList';
+import { getVisibleRowCount, RowList } from '@/app/components/ui/RowList';
 import { spacing } from '@/app/constants/theme';
 import { containsInstant } from '@/app/domain/intervals';
 import { computeDayCoverage } from '@/app/domain/planner/dayCoverage';
@@ -12,8 +12,7 @@ import { useScreenLayout } from '@/app/hooks/useScreenLayout';
 
 import { SCRUB_ROW_HEIGHT, ScrubRow } from './ScrubRow';
 
-/** Ends in half a row, which shows that the list scrolls. */
-const MAX_ROW_COUNT = 6.5;
+const MAX_ROW_COUNT = 7;
 
 interface ScrubPanelProps {
   day: TimelineDay;
@@ -45,7 +44,7 @@ export function ScrubPanel({ day, cursorMinute, onChange }: ScrubPanelProps): Re
         <Button label="Now" variant="primary" isCompact onPress={() => onChange(null)} />
       </CursorControls>
       <RowList
-        height={Math.min(participants.length, MAX_ROW_COUNT) * rowHeight}
+        height={getVisibleRowCount(participants.length, MAX_ROW_COUNT) * rowHeight}
         data={participants}
         keyExtractor={(participant) => participant.id}
         renderItem={({ item }) => (

@@ -4,9 +4,9 @@ import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native'
 import { Logo } from '@/app/components/Logo';
 import { StorageNotices } from '@/app/components/StorageNotices';
 import { Button } from '@/app/components/ui/Button';
+import { Heading } from '@/app/components/ui/Heading';
 import { layoutStyles } from '@/app/components/ui/layoutStyles';
 import { Screen, ScreenFooter } from '@/app/components/ui/Screen';
-import { Text } from '@/app/components/ui/Text';
 import { colors, radii, spacing } from '@/app/constants/theme';
 import { useActions } from '@/app/hooks/useAppState';
 import { useBackButton } from '@/app/hooks/useBackButton';
@@ -40,9 +40,9 @@ export function OnboardingScreen(): ReactNode {
     <Screen>
       <View style={[layoutStyles.row, styles.header]}>
         <Logo size={26} />
-        <Text variant="label" numberOfLines={1} style={layoutStyles.fill}>
+        <Heading variant="label" numberOfLines={1} style={layoutStyles.fill}>
           Amberline
-        </Text>
+        </Heading>
         <Button label="Skip" variant="plain" isCompact onPress={finishOnboarding} />
       </View>
       <StorageNotices />

@@ -41,7 +41,6 @@ const TIMELINE_EXAMPLES = [
   NEW_YORK,
   createExample('Berlin', 'Europe/Berlin', 9, 17.5),
   createExample('São Paulo', 'America/Sao_Paulo', 10, 18),
-  createExample('Manila', 'Asia/Manila', 22, 6),
 ];
 
 /** A fixed weekday, so that the illustration also shows an overlap on weekends. */

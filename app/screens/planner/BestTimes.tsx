@@ -28,9 +28,11 @@ interface BestTimesProps {
   participants: Participant[];
   day: EpochDay;
   onSelectDay: (day: EpochDay) => void;
+  /** Shown below the best slot, where they are visible without scrolling. */
+  notices: ReactNode;
 }
 
-export function BestTimes({ participants, day, onSelectDay }: BestTimesProps): ReactNode {
+export function BestTimes({ participants, day, onSelectDay, notices }: BestTimesProps): ReactNode {
   const navigation = useNavigation<ScreenProps<'Planner'>['navigation']>();
   const { updateSettings } = useActions();
   const durationMinutes = useSetting('plannerDurationMinutes');
@@ -41,6 +43,15 @@ export function BestTimes({ participants, day, onSelectDay }: BestTimesProps): R
     () => rankMeetingSlots({ participants, deviceTzId, day, durationMinutes, now }),
     [participants, deviceTzId, day, durationMinutes, now],
   );
+  const [bestCard, ...otherCards] = slots.map((slot, index) => (
+    <SlotCard
+      key={index}
+      slot={slot}
+      participants={participants}
+      isBest={index === 0}
+      onPress={() => navigation.navigate('SlotDetail', { startUtc: slot.startUtc })}
+    />
+  ));
   const isPast = day < today;
 
   return (
@@ -55,15 +66,7 @@ export function BestTimes({ participants, day, onSelectDay }: BestTimesProps): R
         />
       }
     >
-      {slots.map((slot, index) => (
-        <SlotCard
-          key={index}
-          slot={slot}
-          participants={participants}
-          isBest={index === 0}
-          onPress={() => navigation.navigate('SlotDetail', { startUtc: slot.startUtc })}
-        />
-      ))}
+      {bestCard}
       {slots.length === 0 && (
         <View style={layoutStyles.card}>
           <EmptyState
@@ -79,6 +82,8 @@ export function BestTimes({ participants, day, onSelectDay }: BestTimesProps): R
           </EmptyState>
         </View>
       )}
+      {notices}
+      {otherCards}
     </Section>
   );
 }

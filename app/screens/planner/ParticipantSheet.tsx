@@ -1,13 +1,14 @@
 import { type ReactElement, type ReactNode, useMemo, useState } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 
-import { Button } from '@/app/components/ui/Button';
+import { Button, ButtonRow, buttonWidths } from '@/app/components/ui/Button';
+import { Heading } from '@/app/components/ui/Heading';
 import { EmptyState } from '@/app/components/ui/EmptyState';
 import { Icon } from '@/app/components/ui/Icon';
 import { layoutStyles } from '@/app/components/ui/layoutStyles';
 import { RowList } from '@/app/components/ui/RowList';
 import { SearchField } from '@/app/components/ui/SearchField';
-import { Sheet, type SheetProps, SheetTitle } from '@/app/components/ui/Sheet';
+import { Sheet, type SheetProps } from '@/app/components/ui/Sheet';
 import { Text } from '@/app/components/ui/Text';
 import { Touchable } from '@/app/components/ui/Touchable';
 import { colors, TOUCH_TARGET_SIZE } from '@/app/constants/theme';
@@ -66,23 +67,7 @@ export function ParticipantSheet({
 
   return (
     <Sheet isVisible={isVisible} onClose={closeSheet}>
-      <View style={layoutStyles.wrappingRow}>
-        <SheetTitle>Participants</SheetTitle>
-        <View style={layoutStyles.row}>
-          <Button
-            label="All"
-            accessibilityHint="Selects everyone listed"
-            isCompact
-            onPress={() => setSelected(matches, true)}
-          />
-          <Button
-            label="None"
-            accessibilityHint="Deselects everyone listed"
-            isCompact
-            onPress={() => setSelected(matches, false)}
-          />
-        </View>
-      </View>
+      <Heading>Participants</Heading>
       <SearchField
         label="Filter by label"
         placeholder="Filter by label"
@@ -102,7 +87,29 @@ export function ParticipantSheet({
           />
         }
       />
-      <Button label="Done" variant="primary" onPress={closeSheet} />
+      <ButtonRow>
+        <Button
+          label="All"
+          accessibilityHint="Selects everyone listed"
+          isCompact
+          onPress={() => setSelected(matches, true)}
+          style={buttonWidths.narrow}
+        />
+        <Button
+          label="None"
+          accessibilityHint="Deselects everyone listed"
+          isCompact
+          onPress={() => setSelected(matches, false)}
+          style={buttonWidths.narrow}
+        />
+        <Button
+          label="Done"
+          variant="primary"
+          isCompact
+          onPress={closeSheet}
+          style={buttonWidths.wide}
+        />
+      </ButtonRow>
     </Sheet>
   );
 }

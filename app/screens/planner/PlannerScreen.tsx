@@ -1,11 +1,12 @@
 import { type ReactNode, useDeferredValue, useState } from 'react';
 
 import { StorageNotices } from '@/app/components/StorageNotices';
-import { Button } from '@/app/components/ui/Button';
+import { Button, IconButton } from '@/app/components/ui/Button';
 import { ScreenEmptyState } from '@/app/components/ui/EmptyState';
 import { IconCircle } from '@/app/components/ui/Icon';
 import { Screen, ScreenHeader } from '@/app/components/ui/Screen';
 import { useToday } from '@/app/hooks/useClock';
+import { useScreenLayout } from '@/app/hooks/useScreenLayout';
 import type { ScreenProps } from '@/app/navigation/routes';
 
 import { ParticipantChips } from './ParticipantChips';
@@ -14,6 +15,7 @@ import { WeekPlan } from './WeekPlan';
 
 export function PlannerScreen({ navigation, route }: ScreenProps<'Planner'>): ReactNode {
   const today = useToday();
+  const { isLargeText } = useScreenLayout();
   const [selectedDay, setSelectedDay] = useState(route.params.day);
   const selection = useParticipants();
   // A chip responds before the week is recomputed.
@@ -22,7 +24,11 @@ export function PlannerScreen({ navigation, route }: ScreenProps<'Planner'>): Re
   return (
     <Screen>
       <ScreenHeader title="Plan a call" onBack={navigation.goBack}>
-        <Button label="Today" isCompact onPress={() => setSelectedDay(today)} />
+        {isLargeText ? (
+          <IconButton label="Today" icon="today-outline" onPress={() => setSelectedDay(today)} />
+        ) : (
+          <Button label="Today" isCompact onPress={() => setSelectedDay(today)} />
+        )}
       </ScreenHeader>
       <StorageNotices />
       <ParticipantChips selection={selection} />

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { Badge, type BadgeProps } from '@/app/components/ui/Badge';
 import { layoutStyles } from '@/app/components/ui/layoutStyles';
-import { Text } from '@/app/components/ui/Text';
+import { TimeText } from '@/app/components/ui/TimeText';
 import { spacing } from '@/app/constants/theme';
 
 export function getAttendanceBadge(participantCount: number, affectedCount: number): BadgeProps {
@@ -14,9 +14,9 @@ export function getAttendanceBadge(participantCount: number, affectedCount: numb
 export function SlotHeader({ times, badge }: { times: string; badge: BadgeProps }): ReactNode {
   return (
     <View style={[layoutStyles.wrappingRow, styles.header]}>
-      <Text variant="label" style={layoutStyles.shrink}>
+      <TimeText variant="label" style={layoutStyles.shrink}>
         {times}
-      </Text>
+      </TimeText>
       <Badge {...badge} />
     </View>
   );

@@ -2,9 +2,10 @@ import { memo, type ReactNode, useState } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { Button } from '@/app/components/ui/Button';
+import { Heading } from '@/app/components/ui/Heading';
 import { layoutStyles } from '@/app/components/ui/layoutStyles';
 import { RowList } from '@/app/components/ui/RowList';
-import { Sheet, SheetTitle } from '@/app/components/ui/Sheet';
+import { Sheet } from '@/app/components/ui/Sheet';
 import { spacing } from '@/app/constants/theme';
 import { formatInterval } from '@/app/domain/format/time';
 import { useSetting } from '@/app/hooks/useAppState';
@@ -39,7 +40,7 @@ export const SlotParticipants = memo(function SlotParticipants({
         />
       )}
       <Sheet isVisible={isSheetVisible} onClose={() => setIsSheetVisible(false)}>
-        <SheetTitle>{times}</SheetTitle>
+        <Heading>{times}</Heading>
         <RowList
           height={Math.min(fits.length * FIT_ROW_HEIGHT * fontScale, height)}
           data={fits}

@@ -2,9 +2,10 @@ import { type ReactNode, useState } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { Button } from '@/app/components/ui/Button';
+import { Heading } from '@/app/components/ui/Heading';
 import { Icon } from '@/app/components/ui/Icon';
 import { layoutStyles } from '@/app/components/ui/layoutStyles';
-import { Sheet, SheetBody, SheetTitle } from '@/app/components/ui/Sheet';
+import { Sheet, SheetBody } from '@/app/components/ui/Sheet';
 import { Text } from '@/app/components/ui/Text';
 import { Touchable } from '@/app/components/ui/Touchable';
 import { TOUCH_TARGET_SIZE } from '@/app/constants/theme';
@@ -53,7 +54,7 @@ export function WeekPager({ selectedDay, onSelectDay }: WeekPagerProps): ReactNo
       </Pager>
       <Sheet isVisible={isSheetVisible} onClose={() => setIsSheetVisible(false)}>
         <SheetBody>
-          <SheetTitle>Jump to a date</SheetTitle>
+          <Heading>Jump to a date</Heading>
           <MonthCalendar today={today} selectedDay={selectedDay} onSelectDay={jumpToDay} />
         </SheetBody>
         <Button label="Cancel" onPress={() => setIsSheetVisible(false)} />

@@ -42,8 +42,12 @@ export const WeekPlan = memo(function WeekPlan({
         <WeekPager selectedDay={selectedDay} onSelectDay={onSelectDay} />
         <WeekGrid participants={participants} selectedDay={selectedDay} onSelectDay={onSelectDay} />
       </View>
-      <BestTimes participants={participants} day={selectedDay} onSelectDay={onSelectDay} />
-      <ClockChangeNotices changes={clockChanges} />
+      <BestTimes
+        participants={participants}
+        day={selectedDay}
+        onSelectDay={onSelectDay}
+        notices={<ClockChangeNotices changes={clockChanges} />}
+      />
     </ScrollView>
   );
 });

@@ -107,7 +107,7 @@ export function QuizScreen({ navigation, route }: ScreenProps<'Quiz' | 'RetakeQu
             <Button
               label="Back"
               onPress={() => setStepIndex(stepIndex - 1)}
-              style={buttonWidths.single}
+              style={buttonWidths.narrow}
             />
           )}
           <Button

@@ -2,8 +2,9 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { Button } from '@/app/components/ui/Button';
+import { Heading } from '@/app/components/ui/Heading';
 import { layoutStyles } from '@/app/components/ui/layoutStyles';
-import { Sheet, SheetBody, type SheetProps, SheetTitle } from '@/app/components/ui/Sheet';
+import { Sheet, SheetBody, type SheetProps } from '@/app/components/ui/Sheet';
 import { Text } from '@/app/components/ui/Text';
 import type { Preset } from '@/app/constants/presets';
 import { formatCount, formatList } from '@/app/domain/format/text';
@@ -36,7 +37,7 @@ export function ReplaceZonesSheet({
   return (
     <Sheet {...sheetProps}>
       <SheetBody>
-        <SheetTitle>{title}</SheetTitle>
+        <Heading>{title}</Heading>
         <Text color="secondary">{describeReplacement(zoneCount, preset)}</Text>
       </SheetBody>
       <View style={layoutStyles.stack}>

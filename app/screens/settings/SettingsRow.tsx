@@ -45,7 +45,7 @@ export function SettingsRow({
   return (
     <View style={styles.row}>
       {!isLargeText && <IconCircle name={icon} accent={accent} />}
-      <View style={layoutStyles.fill}>
+      <View style={[layoutStyles.fill, isLargeText && styles.largeText]}>
         <Text isBold color={accent === 'red' ? 'red' : 'text'}>
           {title}
         </Text>
@@ -74,5 +74,12 @@ export function SettingsButton({
 const styles = StyleSheet.create({
   card: { paddingVertical: 0 },
   divider: { height: 1, backgroundColor: colors.border },
-  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.ms, paddingVertical: spacing.ms },
+  largeText: { minWidth: '60%' },
+  row: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    gap: spacing.ms,
+    paddingVertical: spacing.ms,
+  },
 });

@@ -37,6 +37,7 @@ export function CityRow({ city, query, now, onPress }: CityRowProps): ReactNode 
   const { isLargeText } = useScreenLayout();
   const country = getCountryName(city.countryCode);
   const region = [city.name, country].includes(city.region) ? '' : city.region;
+  const areaQuery = getMatchedPrefixLength(city.name, query) > 0 ? '' : query;
   const isAvailable = isTimeZoneAvailable(city.tzId);
   const time = isAvailable ? formatZoneTime(city.tzId, now, clockFormat) : '--:--';
   const offset = isAvailable ? formatUtcOffset(getUtcOffsetMinutes(city.tzId, now)) : 'Unavailable';
@@ -53,9 +54,9 @@ export function CityRow({ city, query, now, onPress }: CityRowProps): ReactNode 
           <HighlightedText text={city.name} query={query} />
         </Text>
         <Text variant="caption" color="secondary">
-          <HighlightedText text={region} query={query} />
+          <HighlightedText text={region} query={areaQuery} />
           {region !== '' && country !== '' && ', '}
-          <HighlightedText text={country} query={query} />
+          <HighlightedText text={country} query={areaQuery} />
         </Text>
       </View>
       <View style={isLargeText ? layoutStyles.wrappingRow : styles.time}>

@@ -8,7 +8,7 @@ import { fieldStyles } from '@/app/components/ui/TextField';
 import { Touchable } from '@/app/components/ui/Touchable';
 import { ShiftBar } from '@/app/components/workingHours/ShiftBar';
 import { WorkingHoursSheet } from '@/app/components/workingHours/WorkingHoursSheet';
-import { MAX_DIGIT_FONT_SCALE, spacing } from '@/app/constants/theme';
+import { maxFontScales, spacing } from '@/app/constants/theme';
 import { formatTime } from '@/app/domain/format/time';
 import type { WorkingHours } from '@/app/domain/shifts';
 import { useSetting } from '@/app/hooks/useAppState';
@@ -60,7 +60,7 @@ export function WorkingHoursField({
                 <Text variant="status" color="secondary">
                   {label}
                 </Text>
-                <Text variant="header" maxFontSizeMultiplier={MAX_DIGIT_FONT_SCALE}>
+                <Text variant="header" maxFontSizeMultiplier={maxFontScales.clock}>
                   {time}
                 </Text>
               </Touchable>

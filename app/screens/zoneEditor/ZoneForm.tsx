@@ -1,10 +1,11 @@
 import { type ReactNode, useMemo, useRef, useState } from 'react';
-import { Keyboard, ScrollView, View } from 'react-native';
+import { Keyboard, ScrollView, StyleSheet, View } from 'react-native';
 
 import { Button, ButtonRow, buttonWidths } from '@/app/components/ui/Button';
 import { layoutStyles } from '@/app/components/ui/layoutStyles';
 import { ScreenFooter } from '@/app/components/ui/Screen';
 import { ZoneTile } from '@/app/components/ZoneTile';
+import { spacing } from '@/app/constants/theme';
 import { findCityById } from '@/app/domain/search/catalog';
 import { MONDAY_TO_FRIDAY } from '@/app/domain/shifts';
 import type { ZoneDraft } from '@/app/domain/zone';
@@ -69,22 +70,25 @@ export function ZoneForm({
         // The keyboard shrinks the viewport, which can hide the focused field.
         onLayout={() => isLabelFocused && scrollToLabel()}
       >
-        <ZoneTile zone={previewZone} testID="zone-preview" />
-        <LocationField
-          cityName={draft.cityName}
-          countryCode={countryCode}
-          onPress={onChangeLocation}
-        />
-        <View onLayout={({ nativeEvent }) => setLabelTop(nativeEvent.layout.y)}>
-          <LabelField
-            label={draft.label}
-            zoneId={zoneId}
-            // An empty label is a normal step in retyping it.
-            error={isSubmitted || draft.label.trim() !== '' ? labelError : undefined}
-            onChange={(label) => onChange({ label })}
-            onFocusChange={setIsLabelFocused}
+        <View
+          style={styles.fieldsAboveLabel}
+          onLayout={({ nativeEvent }) => setLabelTop(nativeEvent.layout.height + spacing.md)}
+        >
+          <ZoneTile zone={previewZone} testID="zone-preview" />
+          <LocationField
+            cityName={draft.cityName}
+            countryCode={countryCode}
+            onPress={onChangeLocation}
           />
         </View>
+        <LabelField
+          label={draft.label}
+          zoneId={zoneId}
+          // An empty label is a normal step in retyping it.
+          error={isSubmitted || draft.label.trim() !== '' ? labelError : undefined}
+          onChange={(label) => onChange({ label })}
+          onFocusChange={setIsLabelFocused}
+        />
         <WorkingHoursField hours={draft} cityName={draft.cityName} onChange={onChange} />
         <WorkingDaysField
           workDays={draft.workDays}
@@ -100,7 +104,7 @@ export function ZoneForm({
               label="Delete"
               variant="secondaryDestructive"
               onPress={onDelete}
-              style={buttonWidths.single}
+              style={buttonWidths.narrow}
             />
           )}
           <Button label="Save" variant="primary" onPress={handleSave} style={buttonWidths.wide} />
@@ -109,3 +113,7 @@ export function ZoneForm({
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  fieldsAboveLabel: { gap: spacing.md },
+});
