@@ -27,13 +27,29 @@ export function emulateFontScale(fontScale: number): void {
   }
 }
 
-/** A browser starts a scroll on the first touch move, which cancels the reorder gesture. */
-export function preventScrollDuringDrag(): void {
+function isTileDragged(): boolean {
+  return document.querySelector('[data-testid="dragged-tile"]') !== null;
+}
+
+/** On a phone, an active drag cancels the scroll and the tap of its touch. A browser does not. */
+export function makeDragExclusive(): void {
+  let isDropClick = false;
+  document.addEventListener('touchmove', (event) => isTileDragged() && event.preventDefault(), {
+    passive: false,
+  });
   document.addEventListener(
-    'touchmove',
-    (event) => {
-      if (document.querySelector('[data-testid="dragged-tile"]')) event.preventDefault();
+    'pointerup',
+    () => {
+      isDropClick = isTileDragged();
     },
-    { passive: false },
+    { capture: true },
+  );
+  document.addEventListener(
+    'click',
+    (event) => {
+      if (isDropClick) event.stopPropagation();
+      isDropClick = false;
+    },
+    { capture: true },
   );
 }

@@ -4,7 +4,7 @@ import { registerRootComponent } from 'expo';
 
 import { App } from '@/app/App';
 
-import { emulateFontScale, preventScrollDuringDrag } from './browserWorkarounds';
+import { emulateFontScale, makeDragExclusive } from './browserWorkarounds';
 import { createPreviewServices, seedStorage } from './previewServices';
 import { getScenario } from './scenarios';
 
@@ -18,7 +18,7 @@ if (scenario && navigation.type !== 'reload') seedStorage(scenario.storedValues)
 
 const fontScale = parameters.get('fontScale');
 if (fontScale !== null) emulateFontScale(Number(fontScale));
-preventScrollDuringDrag();
+makeDragExclusive();
 
 const services = createPreviewServices({
   now: parameters.get('now') ?? scenario?.now,

@@ -37,3 +37,8 @@ input {
 div:has(+ input[role='switch']) {
   background-color: #fff !important;
 }
+
+/* On a phone, nested text of another size does not increase the line height. */
+span {
+  line-height: 1 !important;
+}
