@@ -30,6 +30,8 @@ function createPlatformProject(platform) {
 module.exports = {
   // The first test of a run waits for a cold Babel transform of React Native.
   testTimeout: 120_000,
+  // Each whole-app test file loads React Native again. This restarts a worker as its heap grows.
+  workerIdleMemoryLimit: '1GB',
   projects: [
     createNodeProject('unit'),
     createNodeProject('build'),
