@@ -53,10 +53,12 @@ export function Scrubber({
 
   const minute = cursorMinute ?? (now - day.range.startUtc) / MS_PER_MINUTE;
   const time = formatZoneTime(day.deviceTzId, getCursorInstant(day.range, minute), clockFormat);
+  // Snapping floors, so one minute earlier gives the previous snap point.
   const adjustableProps = getAdjustableProps(
     'Timeline',
     cursorMinute === null ? `Now, ${time}` : time,
-    (direction) => handleSnap(snapCursorMinute(minute + direction * STEP_MINUTES, dayMinutes)),
+    (direction) =>
+      handleSnap(snapCursorMinute(minute + (direction > 0 ? STEP_MINUTES : -1), dayMinutes)),
   );
 
   return (

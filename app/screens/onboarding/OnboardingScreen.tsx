@@ -8,6 +8,7 @@ import { Heading } from '@/app/components/ui/Heading';
 import { layoutStyles } from '@/app/components/ui/layoutStyles';
 import { Screen, ScreenFooter } from '@/app/components/ui/Screen';
 import { colors, radii, spacing } from '@/app/constants/theme';
+import { useAnnouncement } from '@/app/hooks/useAnnouncement';
 import { useActions } from '@/app/hooks/useAppState';
 import { useBackButton } from '@/app/hooks/useBackButton';
 import { useSnapScroll } from '@/app/hooks/useSnapScroll';
@@ -25,6 +26,7 @@ export function OnboardingScreen(): ReactNode {
     index: pageIndex,
     onChange: setPageIndex,
   });
+  useAnnouncement(ONBOARDING_PAGES[pageIndex].title);
   useBackButton(pageIndex > 0, () => selectIndex(pageIndex - 1));
 
   function finishOnboarding(): void {

@@ -1,5 +1,5 @@
 import { type ReactNode, useMemo, useRef, useState } from 'react';
-import { Keyboard, ScrollView, StyleSheet, View } from 'react-native';
+import { AccessibilityInfo, Keyboard, ScrollView, StyleSheet, View } from 'react-native';
 
 import { Button, ButtonRow, buttonWidths } from '@/app/components/ui/Button';
 import { layoutStyles } from '@/app/components/ui/layoutStyles';
@@ -42,6 +42,8 @@ export function ZoneForm({
   const countryCode = useMemo(() => findCityById(draft.cityId)?.countryCode ?? '', [draft.cityId]);
 
   const labelError = getFieldError(draft, 'label');
+  // An empty label is a normal step in retyping it.
+  const visibleLabelError = isSubmitted || draft.label.trim() !== '' ? labelError : undefined;
   const workDaysError = getFieldError(draft, 'workDays');
   const previewZone = {
     ...draft,
@@ -56,6 +58,10 @@ export function ZoneForm({
   function handleSave(): void {
     Keyboard.dismiss();
     setIsSubmitted(true);
+    // An error announces itself only when it appears.
+    const visibleError = visibleLabelError ?? workDaysError;
+    if (visibleError) AccessibilityInfo.announceForAccessibility(visibleError);
+
     if (labelError) scrollToLabel();
     else if (workDaysError) scrollViewRef.current?.scrollToEnd({ animated: false });
     else onSave();
@@ -84,8 +90,7 @@ export function ZoneForm({
         <LabelField
           label={draft.label}
           zoneId={zoneId}
-          // An empty label is a normal step in retyping it.
-          error={isSubmitted || draft.label.trim() !== '' ? labelError : undefined}
+          error={visibleLabelError}
           onChange={(label) => onChange({ label })}
           onFocusChange={setIsLabelFocused}
         />
