@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { formatDayDifference, formatWeekday } from '@/app/domain/format/date';
@@ -8,18 +8,21 @@ import { Badge } from './ui/Badge';
 import { Text } from './ui/Text';
 
 /** The weekday of a zone, and the difference between its date and the device's. */
-export function DateBadge({ time }: { time: ZoneTime }): ReactNode {
+export const DateBadge = memo(function DateBadge({
+  epochDay,
+  dayDifference,
+}: Pick<ZoneTime, 'epochDay' | 'dayDifference'>): ReactNode {
   return (
     <View style={styles.container}>
-      <Text variant="status">{formatWeekday(time.epochDay)}</Text>
+      <Text variant="status">{formatWeekday(epochDay)}</Text>
       <Badge
-        text={formatDayDifference(time.dayDifference)}
-        accent={time.dayDifference === 0 ? undefined : 'blue'}
+        text={formatDayDifference(dayDifference)}
+        accent={dayDifference === 0 ? undefined : 'blue'}
         style={styles.badge}
       />
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   container: { flexDirection: 'row', alignItems: 'center', gap: 6 },

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { type ColorName, colors, radii } from '@/app/constants/theme';
@@ -19,7 +19,11 @@ interface StatusIndicatorProps {
   detail?: string;
 }
 
-export function StatusIndicator({ kind, title, detail = '' }: StatusIndicatorProps): ReactNode {
+export const StatusIndicator = memo(function StatusIndicator({
+  kind,
+  title,
+  detail = '',
+}: StatusIndicatorProps): ReactNode {
   const color = STATUS_COLORS[kind];
   return (
     <View style={styles.container}>
@@ -34,7 +38,7 @@ export function StatusIndicator({ kind, title, detail = '' }: StatusIndicatorPro
       </Text>
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   container: { flexShrink: 1, flexDirection: 'row', alignItems: 'center', gap: 6 },

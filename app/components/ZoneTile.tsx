@@ -100,7 +100,7 @@ function LiveContent({ zone, time }: { zone: ZoneDraft; time: ZoneTime }): React
           kind={time.status.kind}
           {...formatWorkStatus(zone, time.status, clockFormat)}
         />
-        <DateBadge time={time} />
+        <DateBadge epochDay={time.epochDay} dayDifference={time.dayDifference} />
       </View>
     </>
   );

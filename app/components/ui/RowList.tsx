@@ -24,7 +24,7 @@ export function RowList<Item>({ height, ...props }: RowListProps<Item>): ReactNo
       <FlashList
         nestedScrollEnabled
         alwaysBounceVertical={false}
-        drawDistance={height / 2}
+        drawDistance={height / 4}
         indicatorStyle="white"
         keyboardShouldPersistTaps="handled"
         maintainVisibleContentPosition={FIXED_SCROLL_POSITION}

@@ -21,17 +21,20 @@ export function Text({
 }: TextProps): ReactNode {
   return (
     <NativeText
-      style={[
-        typography[variant],
-        { color: colors[color], textAlign: align },
-        isBold && styles.bold,
-        style,
-      ]}
+      style={[styles[variant], colorStyles[color], styles[align], isBold && styles.bold, style]}
       {...props}
     />
   );
 }
 
+const colorStyles = StyleSheet.create(
+  Object.fromEntries(Object.entries(colors).map(([name, color]) => [name, { color }])),
+);
+
 const styles = StyleSheet.create({
+  ...typography,
+  left: { textAlign: 'left' },
+  center: { textAlign: 'center' },
+  right: { textAlign: 'right' },
   bold: { fontFamily: fonts.bold },
 });

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { type ReactNode, useDeferredValue } from 'react';
 import { View } from 'react-native';
 
 import { Logo } from '@/app/components/Logo';
@@ -23,9 +23,11 @@ import { ZoneListHeader } from './ZoneListHeader';
 export function DashboardScreen({ navigation }: ScreenProps<'Dashboard'>): ReactNode {
   const zones = useAppState((state) => state.zones);
   const availableZones = useAvailableZones();
-  const day = useTimelineDay(availableZones, useToday());
+  // After an edit, the tiles update before the timeline and the outlook are recomputed.
+  const timelineZones = useDeferredValue(availableZones);
+  const day = useTimelineDay(timelineZones, useToday());
   const isSummaryPinned = !useScreenLayout().isShort;
-  const hasTimeline = availableZones.length > 0;
+  const hasTimeline = timelineZones.length > 0;
 
   const summary = (
     <OverlapSummary
@@ -63,7 +65,7 @@ export function DashboardScreen({ navigation }: ScreenProps<'Dashboard'>): React
         <ZoneList
           zones={zones}
           header={
-            <ZoneListHeader zones={availableZones}>
+            <ZoneListHeader zones={timelineZones}>
               {hasTimeline && !isSummaryPinned && <View style={layoutStyles.card}>{summary}</View>}
             </ZoneListHeader>
           }

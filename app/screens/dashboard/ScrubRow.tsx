@@ -43,7 +43,7 @@ export function ScrubRow({ participant, deviceTzId, instant }: ScrubRowProps): R
         <Text isBold>{formatTime(time.minuteOfDay, clockFormat)}</Text>
       </View>
       <View style={layoutStyles.wrappingRow}>
-        <DateBadge time={time} />
+        <DateBadge epochDay={time.epochDay} dayDifference={time.dayDifference} />
         <View style={{ minWidth: STATUS_WIDTH * fontScale }}>
           <StatusIndicator kind={isWorking ? 'on' : 'off'} title={isWorking ? 'ON' : 'OFF'} />
         </View>

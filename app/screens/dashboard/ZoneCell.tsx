@@ -12,26 +12,19 @@ import type { ScreenProps } from '@/app/navigation/routes';
 const MOVE_UP = { name: 'moveUp', label: 'Move up' };
 const MOVE_DOWN = { name: 'moveDown', label: 'Move down' };
 
-interface ZoneCellProps {
+interface EditableTileProps {
   zone: Zone;
   index: number;
   isLast: boolean;
-  isDragged: boolean;
-  /** The translation that makes space for the dragged tile, or null outside a drag. */
-  dragOffset: number | null;
 }
 
-export const ZoneCell = memo(function ZoneCell({
+const EditableTile = memo(function EditableTile({
   zone,
   index,
   isLast,
-  isDragged,
-  dragOffset,
-}: ZoneCellProps): ReactNode {
+}: EditableTileProps): ReactNode {
   const navigation = useNavigation<ScreenProps<'Dashboard'>['navigation']>();
   const { moveZone } = useActions();
-  // A drop reorders the list and resets dragOffset in one commit, which must not animate.
-  const isAnimated = !useReducedMotion() && dragOffset !== null;
 
   function handleAccessibilityAction({ nativeEvent }: AccessibilityActionEvent): void {
     const targetIndex = nativeEvent.actionName === MOVE_UP.name ? index - 1 : index + 1;
@@ -42,6 +35,31 @@ export const ZoneCell = memo(function ZoneCell({
   }
 
   return (
+    <ZoneTile
+      zone={zone}
+      testID="zone-tile"
+      accessibilityHint="Opens the editor"
+      accessibilityActions={[...(index > 0 ? [MOVE_UP] : []), ...(isLast ? [] : [MOVE_DOWN])]}
+      onAccessibilityAction={handleAccessibilityAction}
+      onPress={() => navigation.navigate('ZoneForm', { initialDraft: zone, zoneId: zone.id })}
+    />
+  );
+});
+
+interface ZoneCellProps extends EditableTileProps {
+  isDragged: boolean;
+  /** The translation that makes space for the dragged tile, or null outside a drag. */
+  dragOffset: number | null;
+}
+
+export const ZoneCell = memo(function ZoneCell({
+  isDragged,
+  dragOffset,
+  ...tileProps
+}: ZoneCellProps): ReactNode {
+  // A drop reorders the list and resets dragOffset in one commit, which must not animate.
+  const isAnimated = !useReducedMotion() && dragOffset !== null;
+  return (
     <Animated.View
       style={[
         styles.cell,
@@ -49,14 +67,7 @@ export const ZoneCell = memo(function ZoneCell({
         isAnimated && { transitionProperty: 'transform', transitionDuration: TRANSITION_MS },
       ]}
     >
-      <ZoneTile
-        zone={zone}
-        testID="zone-tile"
-        accessibilityHint="Opens the editor"
-        accessibilityActions={[...(index > 0 ? [MOVE_UP] : []), ...(isLast ? [] : [MOVE_DOWN])]}
-        onAccessibilityAction={handleAccessibilityAction}
-        onPress={() => navigation.navigate('ZoneForm', { initialDraft: zone, zoneId: zone.id })}
-      />
+      <EditableTile {...tileProps} />
     </Animated.View>
   );
 });

@@ -15,6 +15,9 @@ import { useCurrentMinute, useDeviceTzId } from '@/app/hooks/useClock';
 
 import { CityRow } from './CityRow';
 
+/** About one row. Every keystroke renders all mounted rows. */
+const DRAW_DISTANCE = 60;
+
 interface CityResultsProps {
   query: string;
   onSelect: (location: ZoneLocation) => void;
@@ -69,6 +72,7 @@ export const CityResults = memo(function CityResults({
           message="Timezones work too: EST, UTC+5:30 or Europe/Lisbon."
         />
       }
+      drawDistance={DRAW_DISTANCE}
       keyboardShouldPersistTaps="handled"
       indicatorStyle="white"
       maintainVisibleContentPosition={FIXED_SCROLL_POSITION}
