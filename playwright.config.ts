@@ -28,5 +28,6 @@ export default defineConfig({
   projects: [
     { name: 'e2e', testDir: 'test/e2e' },
     { name: 'screenshots', testDir: 'scripts/screenshots', use: { deviceScaleFactor: 2 } },
+    { name: 'bench', testDir: 'bench/preview', workers: 1, timeout: 600_000 },
   ],
 });
