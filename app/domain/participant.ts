@@ -6,7 +6,16 @@ export interface Participant extends Schedule {
   label: string;
 }
 
+/** Stored in plannerExcludedIds, so it is part of the storage format. */
+export const DEVICE_PARTICIPANT_ID = 'me';
+
 /** Returns "Me": the device zone with the default hours, Monday to Friday. */
 export function createDeviceParticipant(deviceTzId: string, hours: WorkingHours): Participant {
-  return { id: 'me', label: 'Me', tzId: deviceTzId, ...hours, workDays: MONDAY_TO_FRIDAY };
+  return {
+    id: DEVICE_PARTICIPANT_ID,
+    label: 'Me',
+    tzId: deviceTzId,
+    ...hours,
+    workDays: MONDAY_TO_FRIDAY,
+  };
 }

@@ -2,7 +2,7 @@ import type { Interval } from './intervals';
 import { computeOverlap, type OverlapResult } from './overlap';
 import type { Participant } from './participant';
 import { type EpochDay, getMinuteOfDay } from './time/calendar';
-import { MINUTES_PER_HOUR, MS_PER_MINUTE, STEP_MINUTES } from './time/units';
+import { MINUTES_PER_HOUR, MS_PER_MINUTE, STEP_MINUTES, STEP_MS } from './time/units';
 import { getDayRange, getWallTime } from './time/wallTime';
 
 /** One day in the device zone, with the overlap of participants on that day. */
@@ -51,8 +51,7 @@ export function listHourTicks(
   labelStepHours: number,
 ): HourTick[] {
   const ticks: HourTick[] = [];
-  const stepMs = STEP_MINUTES * MS_PER_MINUTE;
-  for (let instant = dayRange.startUtc; instant < dayRange.endUtc; instant += stepMs) {
+  for (let instant = dayRange.startUtc; instant < dayRange.endUtc; instant += STEP_MS) {
     const hour = getMinuteOfDay(getWallTime(tzId, instant)) / MINUTES_PER_HOUR;
     if (!Number.isInteger(hour)) continue;
     const isRepeated = ticks.some((tick) => tick.hour === hour);

@@ -1,3 +1,4 @@
+import { DEVICE_PARTICIPANT_ID } from '@/app/domain/participant';
 import type { Settings } from '@/app/domain/settings';
 import type { Zone } from '@/app/domain/zone';
 
@@ -12,9 +13,9 @@ function renumberZones(zones: Zone[]): Zone[] {
   return zones.map((zone, index) => (zone.order === index ? zone : { ...zone, order: index }));
 }
 
-/** Returns the same settings object if plannerExcludedIds holds only 'me' and ids in zones. */
+/** Removes unknown ids from plannerExcludedIds. Returns the same object if there are none. */
 export function pruneExcludedIds(settings: Settings, zones: Zone[]): Settings {
-  const participantIds = new Set(['me', ...zones.map((zone) => zone.id)]);
+  const participantIds = new Set([DEVICE_PARTICIPANT_ID, ...zones.map((zone) => zone.id)]);
   const plannerExcludedIds = settings.plannerExcludedIds.filter((id) => participantIds.has(id));
   const isUnchanged = plannerExcludedIds.length === settings.plannerExcludedIds.length;
   return isUnchanged ? settings : { ...settings, plannerExcludedIds };

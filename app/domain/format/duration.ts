@@ -1,5 +1,5 @@
 import { MINUTES_PER_HOUR } from '../time/units';
-import { formatCount, formatSign } from './text';
+import { formatSign } from './text';
 import { formatClockDigits, padTwoDigits } from './time';
 
 const textsByOffset = new Map<number, string>();
@@ -21,14 +21,6 @@ export function formatDuration(totalMinutes: number): string {
 export function formatCompactDuration(totalMinutes: number): string {
   const { hours, minutes } = splitMinutes(totalMinutes);
   return minutes === 0 ? `${hours}h` : formatDuration(totalMinutes);
-}
-
-/** Returns "2 hours 10 minutes". Screen readers pronounce "10m" as meters. */
-export function formatSpokenDuration(totalMinutes: number): string {
-  const { hours, minutes } = splitMinutes(totalMinutes);
-  if (hours === 0) return formatCount(minutes, 'minute');
-  if (minutes === 0) return formatCount(hours, 'hour');
-  return `${formatCount(hours, 'hour')} ${formatCount(minutes, 'minute')}`;
 }
 
 /** Returns "UTC+05:30". */

@@ -1,9 +1,9 @@
+import { MONDAY_TO_FRIDAY } from '../shifts';
 import type { CatalogData } from './catalogData';
 import type { City } from './city';
 import { foldText } from './foldText';
 
 const CITY_ID_PREFIX = 'c_';
-const MONDAY_TO_FRIDAY = [1, 2, 3, 4, 5];
 
 let catalog: CatalogData | undefined;
 

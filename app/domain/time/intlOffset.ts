@@ -4,7 +4,7 @@ import { DAYS_PER_WEEK, MINUTES_PER_DAY, MINUTES_PER_HOUR } from './units';
 /** Returns a zone's UTC offset in minutes at an instant in epoch milliseconds. */
 export type OffsetReader = (instant: number) => number;
 
-const WEEKDAY_PATTERN = /Sun|Mon|Tue|Wed|Thu|Fri|Sat/;
+const WEEKDAY_PATTERN = new RegExp(WEEKDAY_ABBREVIATIONS.join('|'));
 const TIME_PATTERN = /(\d{1,2}):(\d{2})(?:\s*([AP])M)?/;
 
 /**
