@@ -89,8 +89,12 @@ function createActions({ getState, setState }: AppStore, services: Services): Ap
     },
     finishQuiz(answers, replacementDrafts) {
       const settings = mergeSettings({ ...answers, onboardingDone: true, quizDone: true });
-      if (replacementDrafts === null) setState({ settings });
-      else setState(normalizeUserData({ zones: replacementDrafts.map(createZone), settings }));
+      if (replacementDrafts === null) {
+        setState({ settings });
+        return;
+      }
+      const zones = replacementDrafts.map((draft, order) => createZone(draft, order));
+      setState(normalizeUserData({ zones, settings }));
     },
     resetRegistry() {
       const settings = { ...DEFAULT_SETTINGS, onboardingDone: true };

@@ -17,7 +17,7 @@ export function parseZones(value: StoredValue): ParsedZones {
   const zones = value.data
     .map((record) => zoneSchema.safeParse(record).data)
     .filter((zone) => zone !== undefined)
-    .sort((first, second) => first.order - second.order);
+    .sort((left, right) => left.order - right.order);
   return { zones, zonesReset: false, droppedZoneCount: value.data.length - zones.length };
 }
 

@@ -57,7 +57,7 @@ export function attachPersistence(
     const isCorruptionDismissed = previous.corruption !== null && state.corruption === null;
     const isFailureCleared = previous.writeFailure !== null && state.writeFailure === null;
 
-    // A corrupt value stays in storage until the user has seen the notice or has changed that key.
+    // A corrupt value stays in storage until the user dismisses the notice or changes that key.
     if (isCorruptionDismissed) savedDataByKey.clear();
     if (isDataChanged || isCorruptionDismissed || isFailureCleared) void requestWrite();
   });

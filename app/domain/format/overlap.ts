@@ -13,6 +13,7 @@ export function formatIntervals(
   return intervals.map((interval) => formatInterval(tzId, interval, clockFormat)).join(', ');
 }
 
+/** Returns "Overlap 14:00–16:30 local (2h 30m)" or "No common window today". */
 export function formatOverlap(
   deviceTzId: string,
   overlap: OverlapResult,

@@ -38,9 +38,13 @@ export function formatShiftLength(hours: WorkingHours): string {
   return isOvernightShift(hours) && hours.workEnd > 0 ? `${duration} · ends next day` : duration;
 }
 
+function getPreviousWeekday(weekday: number): number {
+  return (weekday + DAYS_PER_WEEK - 1) % DAYS_PER_WEEK;
+}
+
 /** Returns "Sun–Thu". workDays must be one to six consecutive days, and may wrap around the week. */
 export function formatWorkWeek(workDays: number[]): string {
-  const [firstDay] = workDays.filter((day) => !workDays.includes((day + 6) % DAYS_PER_WEEK));
+  const [firstDay] = workDays.filter((day) => !workDays.includes(getPreviousWeekday(day)));
   const lastDay = (firstDay + workDays.length - 1) % DAYS_PER_WEEK;
   return `${WEEKDAY_ABBREVIATIONS[firstDay]}–${WEEKDAY_ABBREVIATIONS[lastDay]}`;
 }

@@ -33,9 +33,13 @@ export function formatAxisHour(hour: number, clockFormat: ClockFormat): string {
   return `${hour % 12 || 12}${hour % 24 < 12 ? 'a' : 'p'}`;
 }
 
+function formatTimeRange(startMinute: number, endMinute: number, clockFormat: ClockFormat): string {
+  return `${formatTime(startMinute, clockFormat)}–${formatTime(endMinute, clockFormat)}`;
+}
+
 /** Returns "09:00–17:00". */
 export function formatWorkingHours(hours: WorkingHours, clockFormat: ClockFormat): string {
-  return `${formatTime(hours.workStart, clockFormat)}–${formatTime(hours.workEnd, clockFormat)}`;
+  return formatTimeRange(hours.workStart, hours.workEnd, clockFormat);
 }
 
 /** Returns the time in tzId at instant: "14:05". */
@@ -54,6 +58,6 @@ export function formatWeekdayTime(tzId: string, instant: number, clockFormat: Cl
 export function formatInterval(tzId: string, interval: Interval, clockFormat: ClockFormat): string {
   const start = getWallTime(tzId, interval.startUtc);
   const isDayEnd = interval.endUtc === getDayRange(tzId, getEpochDay(start)).endUtc;
-  const workEnd = isDayEnd ? MINUTES_PER_DAY : getMinuteOfDay(getWallTime(tzId, interval.endUtc));
-  return formatWorkingHours({ workStart: getMinuteOfDay(start), workEnd }, clockFormat);
+  const endMinute = isDayEnd ? MINUTES_PER_DAY : getMinuteOfDay(getWallTime(tzId, interval.endUtc));
+  return formatTimeRange(getMinuteOfDay(start), endMinute, clockFormat);
 }

@@ -26,7 +26,7 @@ export interface DifferenceChange {
 }
 
 /** Transitions of a zone and of the device that are at most this far apart are one change. */
-const SAME_NIGHT_MS = MS_PER_DAY;
+const MAX_TRANSITION_GAP_MS = MS_PER_DAY;
 
 function findAdjustment(tzId: string, range: Interval): ClockAdjustment | null {
   const instant = listTransitions(tzId, range).at(0);
@@ -39,18 +39,20 @@ function findAdjustment(tzId: string, range: Interval): ClockAdjustment | null {
   };
 }
 
-/** Describes the net effect of the night whose last transition is at instant. */
-function describeChange(tzId: string, deviceTzId: string, instant: number): DifferenceChange {
-  const night = { startUtc: instant - SAME_NIGHT_MS, endUtc: instant + 1 };
-  const getDifference = (at: number): number =>
-    getUtcOffsetMinutes(tzId, at) - getUtcOffsetMinutes(deviceTzId, at);
+function getDifferenceMinutes(tzId: string, deviceTzId: string, instant: number): number {
+  return getUtcOffsetMinutes(tzId, instant) - getUtcOffsetMinutes(deviceTzId, instant);
+}
+
+/** Returns the net effect of the group of transitions whose last one is at instant. */
+function computeNetChange(tzId: string, deviceTzId: string, instant: number): DifferenceChange {
+  const range = { startUtc: instant - MAX_TRANSITION_GAP_MS, endUtc: instant + 1 };
   return {
     instant,
-    zoneAdjustment: findAdjustment(tzId, night),
-    deviceAdjustment: findAdjustment(deviceTzId, night),
+    zoneAdjustment: findAdjustment(tzId, range),
+    deviceAdjustment: findAdjustment(deviceTzId, range),
     difference: {
-      beforeMinutes: getDifference(night.startUtc - 1),
-      afterMinutes: getDifference(instant),
+      beforeMinutes: getDifferenceMinutes(tzId, deviceTzId, range.startUtc - 1),
+      afterMinutes: getDifferenceMinutes(tzId, deviceTzId, instant),
     },
   };
 }
@@ -61,15 +63,15 @@ export function listDifferenceChanges(
   deviceTzId: string,
   range: Interval,
 ): DifferenceChange[] {
-  const searchRange = { startUtc: range.startUtc, endUtc: range.endUtc + SAME_NIGHT_MS };
+  const searchRange = { startUtc: range.startUtc, endUtc: range.endUtc + MAX_TRANSITION_GAP_MS };
   const instants = listTransitions(tzId, searchRange)
     .concat(listTransitions(deviceTzId, searchRange))
     .sort((left, right) => left - right);
   return instants
     .filter((instant, index) => {
-      const isLastOfNight = (instants[index + 1] ?? Infinity) - instant > SAME_NIGHT_MS;
-      return isLastOfNight && containsInstant(range, instant);
+      const isLastOfGroup = (instants[index + 1] ?? Infinity) - instant > MAX_TRANSITION_GAP_MS;
+      return isLastOfGroup && containsInstant(range, instant);
     })
-    .map((instant) => describeChange(tzId, deviceTzId, instant))
+    .map((instant) => computeNetChange(tzId, deviceTzId, instant))
     .filter(({ difference }) => difference.beforeMinutes !== difference.afterMinutes);
 }

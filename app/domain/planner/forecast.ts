@@ -31,15 +31,15 @@ let cache: { query: ForecastQuery; forecast: Forecast } | undefined;
 
 function computeForecast({ zones, deviceTzId, today, durationMinutes }: ForecastQuery): Forecast {
   // The extra day holds the end of a window that crosses the last midnight.
-  const extraDay = getDayRange(deviceTzId, today + WINDOW_LOOKAHEAD_DAYS + 1);
+  const extraDayRange = getDayRange(deviceTzId, today + WINDOW_LOOKAHEAD_DAYS + 1);
   const candidateRange = getDayRange(deviceTzId, today, 1 + DAYS_PER_WEEK);
   const { startUtc } = candidateRange;
-  const { intervals } = computeOverlap(zones, { startUtc, endUtc: extraDay.endUtc });
+  const { intervals } = computeOverlap(zones, { startUtc, endUtc: extraDayRange.endUtc });
   const candidateQuery = { participants: zones, durationMinutes, now: startUtc };
   let candidates: MeetingSlot[] | undefined;
   return {
-    windows: intervals.filter((interval) => interval.startUtc < extraDay.startUtc),
-    horizonUtc: extraDay.endUtc,
+    windows: intervals.filter((interval) => interval.startUtc < extraDayRange.startUtc),
+    horizonUtc: extraDayRange.endUtc,
     candidateRange,
     getCandidates: () => (candidates ??= listCandidates(candidateQuery, candidateRange)),
   };

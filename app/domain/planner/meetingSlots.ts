@@ -30,8 +30,8 @@ export function listCandidates(
   { participants, durationMinutes, now }: Omit<MeetingQuery, 'deviceTzId' | 'day'>,
   range: Interval,
 ): MeetingSlot[] {
-  const firstStep = Math.max(-1, Math.ceil((now - range.startUtc) / STEP_MS));
-  const firstStartUtc = range.startUtc + firstStep * STEP_MS;
+  const firstStepIndex = Math.max(-1, Math.ceil((now - range.startUtc) / STEP_MS));
+  const firstStartUtc = range.startUtc + firstStepIndex * STEP_MS;
   if (participants.length === 0 || firstStartUtc >= range.endUtc) return [];
 
   const slotCount = Math.ceil((range.endUtc - firstStartUtc) / STEP_MS) + 1;
@@ -42,7 +42,7 @@ export function listCandidates(
   });
 }
 
-/** Returns the local minima that start in range, cheapest first. Every tie takes the earliest. */
+/** Returns the local minima that start in range, sorted by cost, then by startUtc. */
 export function listLocalMinima(candidates: MeetingSlot[], range: Interval): MeetingSlot[] {
   return candidates
     .filter(({ cost, startUtc }, index) => {
@@ -102,7 +102,7 @@ function selectDisjointSlots(slots: MeetingSlot[]): MeetingSlot[] {
 
 /**
  * Returns up to three slots that start on query.day, best first. The result is empty if the day is
- * over, or if it has no local minimum because an adjacent day is cheaper.
+ * over, or if it has no local minimum because an adjacent day has a lower cost.
  */
 export function rankMeetingSlots(query: MeetingQuery): MeetingSlot[] {
   const range = getDayRange(query.deviceTzId, query.day);

@@ -54,7 +54,7 @@ export function getOverlapOutlook(query: OutlookQuery): Outlook | null {
 }
 
 /** Returns "Mon", or "Mon 25 Jan" if instant is 7 or more device days after now. */
-function formatComingDay(deviceTzId: string, instant: number, now: number): string {
+function formatUpcomingDay(deviceTzId: string, instant: number, now: number): string {
   const day = getZoneDay(deviceTzId, instant);
   const daysAhead = day - getZoneDay(deviceTzId, now);
   return daysAhead < DAYS_PER_WEEK ? formatWeekday(day) : formatShortDate(day);
@@ -67,7 +67,7 @@ export function formatOutlook(
   clockFormat: ClockFormat,
 ): string {
   const getMinutesUntil = (instant: number): number => Math.ceil((instant - now) / MS_PER_MINUTE);
-  const formatDay = (instant: number): string => formatComingDay(deviceTzId, instant, now);
+  const formatDay = (instant: number): string => formatUpcomingDay(deviceTzId, instant, now);
   const formatTime = (instant: number): string => formatZoneTime(deviceTzId, instant, clockFormat);
   const { startUtc, endUtc } = interval;
   const times = formatInterval(deviceTzId, interval, clockFormat);

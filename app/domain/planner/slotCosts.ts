@@ -1,6 +1,6 @@
 import type { Schedule } from '../shifts';
 import { MS_PER_MINUTE, STEP_MINUTES } from '../time/units';
-import { computePenalty, listNearbyShifts, type Shift } from './slotFit';
+import { computePenalty, listNearbyShifts, type RelativeShift } from './slotFit';
 import { addSquaredLine, createSquareSums, evaluateSquareSums } from './squareSums';
 
 /** slotCount slots of durationMinutes that start 15 minutes apart, from firstStartUtc. */
@@ -21,7 +21,11 @@ function getSlotIndex(minute: number, minIndex: number, maxIndex: number): numbe
  * Returns the index of the first slot for which nextShift has a lower penalty than shift. That
  * also holds for every later slot, so a binary search finds it.
  */
-function findCrossoverIndex(grid: SlotGrid, shift: Shift, nextShift: Shift): number {
+function findCrossoverIndex(
+  grid: SlotGrid,
+  shift: RelativeShift,
+  nextShift: RelativeShift,
+): number {
   let lowIndex = getSlotIndex(shift.startMinute, 0, grid.slotCount);
   let highIndex = getSlotIndex(nextShift.endMinute, 0, grid.slotCount);
   while (lowIndex < highIndex) {
@@ -47,7 +51,7 @@ export function computeSlotCosts(schedules: Schedule[], grid: SlotGrid): number[
   const endUtc = firstStartUtc + (slotCount * STEP_MINUTES + durationMinutes) * MS_PER_MINUTE;
   const sums = createSquareSums(slotCount);
 
-  function addLine(shift: Shift, startIndex: number, endIndex: number): void {
+  function addLine(shift: RelativeShift, startIndex: number, endIndex: number): void {
     if (startIndex === endIndex) return;
     const start = startIndex * STEP_MINUTES;
     const end = start + durationMinutes;
@@ -56,7 +60,7 @@ export function computeSlotCosts(schedules: Schedule[], grid: SlotGrid): number[
     addSquaredLine(sums, startIndex, endIndex, penalty, slope);
   }
 
-  function addShift(shift: Shift, startIndex: number, endIndex: number): void {
+  function addShift(shift: RelativeShift, startIndex: number, endIndex: number): void {
     const earlyEndIndex = getSlotIndex(shift.startMinute, startIndex, endIndex);
     const lateStartIndex = getSlotIndex(shift.endMinute - durationMinutes, startIndex, endIndex);
     // A slot that is longer than the shift becomes late while it is still early.

@@ -5,7 +5,7 @@ import { MS_PER_MINUTE } from '../time/units';
 import { getZoneDay } from '../time/wallTime';
 
 /** A participant's usual hours, on a working day or on a day off, in minutes from an origin. */
-export interface Shift {
+export interface RelativeShift {
   startMinute: number;
   endMinute: number;
   isDayOff: boolean;
@@ -22,16 +22,20 @@ export interface ParticipantFit {
 export const DAY_OFF_PENALTY = 480;
 const EARLY_WEIGHT = 2;
 
-function getEarlyMinutes(shift: Shift, startMinute: number): number {
+function getEarlyMinutes(shift: RelativeShift, startMinute: number): number {
   return startMinute < shift.startMinute ? shift.startMinute - startMinute : 0;
 }
 
-function getLateMinutes(shift: Shift, endMinute: number): number {
+function getLateMinutes(shift: RelativeShift, endMinute: number): number {
   return endMinute > shift.endMinute ? endMinute - shift.endMinute : 0;
 }
 
 /** Returns the penalty of the slot [startMinute, endMinute), which has the origin of shift. */
-export function computePenalty(shift: Shift, startMinute: number, endMinute: number): number {
+export function computePenalty(
+  shift: RelativeShift,
+  startMinute: number,
+  endMinute: number,
+): number {
   return (
     EARLY_WEIGHT * getEarlyMinutes(shift, startMinute) +
     getLateMinutes(shift, endMinute) +
@@ -43,12 +47,12 @@ export function computePenalty(shift: Shift, startMinute: number, endMinute: num
  * Returns every shift that can have the lowest penalty for a slot within range, in ascending order
  * and with range.startUtc as the origin. Touching shifts are merged if they have the same isDayOff.
  */
-export function listNearbyShifts(schedule: Schedule, range: Interval): Shift[] {
+export function listNearbyShifts(schedule: Schedule, range: Interval): RelativeShift[] {
   // The slot can lie in yesterday's overnight shift, whose predecessor starts a day before that.
   const firstDay = getZoneDay(schedule.tzId, range.startUtc) - 2;
   const lastDay = getZoneDay(schedule.tzId, range.endUtc) + 1;
-  const shifts: Shift[] = [];
-  let previous: Shift | undefined;
+  const shifts: RelativeShift[] = [];
+  let previous: RelativeShift | undefined;
   for (let epochDay = firstDay; epochDay <= lastDay; epochDay += 1) {
     const { startUtc, endUtc } = buildShift(schedule, epochDay);
     const startMinute = (startUtc - range.startUtc) / MS_PER_MINUTE;

@@ -10,7 +10,7 @@ export interface WeeklyChange {
   startUtc: number;
   /** The start of the occurrence one week earlier. */
   previousStartUtc: number;
-  /** Those whose local time at startUtc differs from that at previousStartUtc. Never empty. */
+  /** The participants whose local time differs between the two occurrences. Never empty. */
   participants: Participant[];
 }
 
@@ -22,7 +22,10 @@ export interface WeeklyRepeatQuery {
 
 export const REPEAT_WEEK_COUNT = 26;
 
-/** Repeats slot weekly at its device wall time, and returns the occurrences that move for anyone. */
+/**
+ * Repeats slot weekly at its device wall time, and returns the occurrences at which a participant's
+ * local time changes.
+ */
 export function listWeeklyChanges({
   participants,
   deviceTzId,

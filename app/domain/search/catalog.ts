@@ -7,7 +7,7 @@ const CITY_ID_PREFIX = 'c_';
 
 let catalog: CatalogData | undefined;
 
-/** Loads the catalog on the first call, so that start-up does not pay for it. */
+/** Loads the catalog on the first call, so that it does not delay start-up. */
 export function getCatalog(): CatalogData {
   catalog ??= require('@/assets/data/cities.json') as CatalogData;
   return catalog;

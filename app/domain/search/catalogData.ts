@@ -2,7 +2,7 @@
 export interface CatalogData {
   countries: Record<string, CountryRecord | undefined>;
   regions: RegionRow[];
-  /** UTC first, then by the population of each zone's own city, descending. */
+  /** UTC first, then by the population of each zone's primary city, descending. */
   zones: ZoneRow[];
   /** Sorted by population, descending, so a lower index means a larger city. */
   cities: CityRow[];
@@ -30,6 +30,8 @@ export type CityRow = [
   population: number,
 ];
 
+export const POPULATION_COLUMN_INDEX = 4;
+
 /** Parallel arrays. keys holds folded text in code unit order, and a key may repeat. */
 export interface KeyIndex {
   keys: string[];
@@ -52,4 +54,5 @@ export type KeyKind =
   | 'areaSuffix'
   | 'zoneMember';
 
+/** Limits the results of a query, and the cities that one area adds to an index key. */
 export const MAX_RESULT_COUNT = 50;

@@ -23,7 +23,7 @@ const APOSTROPHE_PATTERN = /['`´‘’\u02b9-\u02bf]/g;
 const SEPARATOR_PATTERN = /[^\p{L}\p{M}\p{N}]+/gu;
 
 function foldLetters(text: string): string {
-  // On Android, normalize crosses JNI.
+  // ASCII text skips normalize, which is a JNI call on Android.
   if (!NON_ASCII_PATTERN.test(text)) return text.toLowerCase();
   return text
     .normalize('NFKD')

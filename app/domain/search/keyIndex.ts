@@ -5,14 +5,14 @@ const MAX_CODE_UNIT = '\uffff';
 
 /** Returns the index of the first element of sortedKeys that is not less than key. */
 function findLowerBound(sortedKeys: string[], key: string): number {
-  let low = 0;
-  let high = sortedKeys.length;
-  while (low < high) {
-    const middle = Math.floor((low + high) / 2);
-    if (sortedKeys[middle] < key) low = middle + 1;
-    else high = middle;
+  let lowIndex = 0;
+  let highIndex = sortedKeys.length;
+  while (lowIndex < highIndex) {
+    const middleIndex = Math.floor((lowIndex + highIndex) / 2);
+    if (sortedKeys[middleIndex] < key) lowIndex = middleIndex + 1;
+    else highIndex = middleIndex;
   }
-  return low;
+  return lowIndex;
 }
 
 function findInRange({ keys, cityIndexes }: KeyIndex, startKey: string, endKey: string): number[] {

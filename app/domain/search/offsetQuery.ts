@@ -35,6 +35,7 @@ export function parseOffsetQuery(query: string): number | null {
   const isPositive = !sign || sign === '+';
   // The Etc/GMT zone ids invert the sign: Etc/GMT+5 is five hours behind UTC.
   const isAhead = prefix === 'etc/gmt' ? !isPositive : isPositive;
+  // Unary minus would turn a magnitude of 0 into -0.
   return isAhead ? magnitude : 0 - magnitude;
 }
 

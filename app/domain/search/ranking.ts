@@ -1,5 +1,5 @@
 import { getCatalog } from './catalog';
-import { MAX_RESULT_COUNT, type KeyKind } from './catalogData';
+import { MAX_RESULT_COUNT, POPULATION_COLUMN_INDEX, type KeyKind } from './catalogData';
 
 /** Cities that match a query in the same way. Each scores weight + log10(population). */
 export interface MatchGroup {
@@ -13,7 +13,7 @@ interface MatchWeights {
   prefix?: number;
 }
 
-/** One point is worth a tenfold population, so a lead of 10 points always ranks first. */
+/** A weight difference of 1 equals a tenfold population, so one of 10 always decides the order. */
 export const MATCH_WEIGHTS: Record<KeyKind, MatchWeights> = {
   abbreviation: { exact: 45, prefix: 0 },
   secondaryAbbreviation: { exact: 35 },
@@ -46,10 +46,10 @@ export function rankMatches(groups: MatchGroup[]): number[] {
   const matches: { cityIndex: number; score: number }[] = [];
   for (const { cityIndexes, weight } of groups) {
     for (const cityIndex of selectLargestCities(cityIndexes)) {
-      const population = cities[cityIndex][4];
+      const population = cities[cityIndex][POPULATION_COLUMN_INDEX];
       matches.push({ cityIndex, score: weight + Math.log10(population) });
     }
   }
-  matches.sort((a, b) => b.score - a.score || a.cityIndex - b.cityIndex);
+  matches.sort((left, right) => right.score - left.score || left.cityIndex - right.cityIndex);
   return [...new Set(matches.map((match) => match.cityIndex))].slice(0, MAX_RESULT_COUNT);
 }

@@ -29,8 +29,8 @@ function findCitiesByText(foldedQuery: string): number[] {
 }
 
 /**
- * Returns at most 50 cities, best match first, or none if query exceeds MAX_QUERY_LENGTH.
- * Only an offset query reads now (epoch milliseconds) and the time zone database.
+ * Returns at most MAX_RESULT_COUNT cities, best match first, or none if query exceeds
+ * MAX_QUERY_LENGTH. Only an offset query reads now (epoch milliseconds) and the time zone database.
  */
 export function searchCities(query: string, now: number): City[] {
   if (query.length > MAX_QUERY_LENGTH) return [];

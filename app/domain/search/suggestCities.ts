@@ -13,7 +13,7 @@ const SUGGESTED_TZ_IDS = [
   'Australia/Sydney',
 ];
 
-/** Returns the own city of deviceTzId, if it has one, followed by large cities from west to east. */
+/** Returns the primary city of deviceTzId, if it has one, then large cities from west to east. */
 export function suggestCities(deviceTzId: string): City[] {
   const zoneIdIndex = getCatalog().indexes.zoneId;
   const cityIndexes = [deviceTzId, ...SUGGESTED_TZ_IDS].flatMap((tzId) =>

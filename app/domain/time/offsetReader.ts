@@ -27,6 +27,7 @@ function createFixedOffsetReader(tzId: string): OffsetReader | null {
   if (!match) return null;
   const [, sign, hours, minutes = '0'] = match;
   const magnitude = Number(hours) * MINUTES_PER_HOUR + Number(minutes);
+  // Unary minus would turn a magnitude of 0 into -0.
   const offsetMinutes = sign === '-' ? 0 - magnitude : magnitude;
   return () => offsetMinutes;
 }
