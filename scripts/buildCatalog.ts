@@ -1,11 +1,12 @@
 /** Writes cities.json and tz-aliases.json to assets/data. See docs/city-catalog.md. */
 import type { CatalogData } from '@/app/domain/search/catalogData';
 
+import type { CatalogSource } from './catalog/catalogSource';
 import { groupItems } from './catalog/collections';
 import { readCountry } from './catalog/countries';
 import { writeDataFile } from './catalog/files';
 import { readSourceCities } from './catalog/geoNames';
-import { buildIndexes, type CatalogSource } from './catalog/indexes';
+import { buildIndexes } from './catalog/indexes';
 import { readRegion } from './catalog/regions';
 import { selectCities } from './catalog/selectCities';
 import { buildTables } from './catalog/tables';

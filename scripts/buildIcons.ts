@@ -1,22 +1,25 @@
-/** Renders the logo to assets/images. Run with `npx tsx scripts/buildIcons.ts`. */
+/** Renders the logo to assets/images. Run with `npm run build:icons`. */
 import { chromium } from '@playwright/test';
-import { execFileSync } from 'node:child_process';
 import path from 'node:path';
+import which from 'which';
+
+import { colors } from '@/app/constants/theme';
 
 const OUTPUT_DIRECTORY = path.join(__dirname, '../assets/images');
 const IMAGE_SIZE = 1024;
 
+// The geometry must equal that of app/components/Logo.tsx.
 const LOGO_WIDTH = 84;
 const LOGO_HEIGHT = 80;
-const PILLS = `
+const SPAN_RECTS = `
   <rect x="0" y="14" width="56" height="12" rx="6" />
   <rect x="14" y="34" width="56" height="12" rx="6" />
   <rect x="28" y="54" width="56" height="12" rx="6" />`;
-const BAR = '<rect x="34" y="0" width="16" height="80" rx="5" />';
+const OVERLAP_RECT = '<rect x="34" y="0" width="16" height="80" rx="5" />';
 
-const COLOR_LOGO = `<g fill="#6C6C72">${PILLS}</g><g fill="#FF9F0A">${BAR}</g>`;
-/** Android tints a themed icon by its alpha channel, so opacity separates the pills from the bar. */
-const MONOCHROME_LOGO = `<g fill="#FFFFFF"><g opacity="0.5">${PILLS}</g>${BAR}</g>`;
+const COLOR_LOGO = `<g fill="${colors.span}">${SPAN_RECTS}</g><g fill="${colors.amber}">${OVERLAP_RECT}</g>`;
+/** Android tints a themed icon by its alpha channel, so opacity replaces the two colors. */
+const MONOCHROME_LOGO = `<g fill="#FFFFFF"><g opacity="0.5">${SPAN_RECTS}</g>${OVERLAP_RECT}</g>`;
 
 interface IconImage {
   fileName: string;
@@ -38,15 +41,14 @@ function buildHtml({ logo, scale, isTransparent }: IconImage): string {
   const size = IMAGE_SIZE / scale;
   const viewBox = [(LOGO_WIDTH - size) / 2, (LOGO_HEIGHT - size) / 2, size, size].join(' ');
   return `
-    <body style="margin: 0; background: ${isTransparent ? 'transparent' : '#000000'}">
+    <body style="margin: 0; background: ${isTransparent ? 'transparent' : colors.background}">
       <svg viewBox="${viewBox}" style="display: block">${logo}</svg>
     </body>`;
 }
 
 async function buildIcons(): Promise<void> {
   const browser = await chromium.launch({
-    executablePath:
-      process.env.CHROMIUM_PATH ?? execFileSync('which', ['chromium'], { encoding: 'utf8' }).trim(),
+    executablePath: process.env.CHROMIUM_PATH ?? which.sync('chromium'),
     args: ['--disable-background-networking'],
   });
   const page = await browser.newPage({ viewport: { width: IMAGE_SIZE, height: IMAGE_SIZE } });

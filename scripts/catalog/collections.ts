@@ -1,10 +1,13 @@
-export function removeDuplicates<T>(items: T[]): T[] {
+export function removeDuplicates<Item>(items: Item[]): Item[] {
   return [...new Set(items)];
 }
 
 /** Groups and their items keep the order of items. */
-export function groupItems<T>(items: T[], getKey: (item: T) => string): Map<string, T[]> {
-  const groups = new Map<string, T[]>();
+export function groupItems<Item>(
+  items: Item[],
+  getKey: (item: Item) => string,
+): Map<string, Item[]> {
+  const groups = new Map<string, Item[]>();
   for (const item of items) {
     const key = getKey(item);
     const group = groups.get(key);
@@ -14,6 +17,6 @@ export function groupItems<T>(items: T[], getKey: (item: T) => string): Map<stri
   return groups;
 }
 
-export function selectFirstPerKey<T>(items: T[], getKey: (item: T) => string): T[] {
+export function selectFirstPerKey<Item>(items: Item[], getKey: (item: Item) => string): Item[] {
   return [...groupItems(items, getKey).values()].map(([firstItem]) => firstItem);
 }

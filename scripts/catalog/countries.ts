@@ -25,7 +25,7 @@ interface SupplementalData {
   >;
 }
 
-const WEEKDAY_NAMES = ['sun', 'mon', 'tue', 'wed', 'thu', 'fri', 'sat'];
+const CLDR_WEEKDAY_IDS = ['sun', 'mon', 'tue', 'wed', 'thu', 'fri', 'sat'];
 const WORLD_CODE = '001';
 const OFFICIAL_STATUSES = ['official', 'de_facto_official'];
 
@@ -60,7 +60,7 @@ function listWorkDays(code: string): number[] {
   const weekend = [weekData.weekendStart, weekData.weekendEnd].map(
     (daysByCode) => daysByCode[code] ?? daysByCode[WORLD_CODE],
   );
-  return WEEKDAY_NAMES.flatMap((name, weekday) => (weekend.includes(name) ? [] : weekday));
+  return CLDR_WEEKDAY_IDS.flatMap((id, weekday) => (weekend.includes(id) ? [] : [weekday]));
 }
 
 export function readCountry(code: string): Country {

@@ -11,8 +11,8 @@ export function readPackageText(packagePath: string): string {
   return readFileSync(resolvePackagePath(packagePath), 'utf8');
 }
 
-export function readPackageJson<T>(packagePath: string): T {
-  return JSON.parse(readPackageText(packagePath)) as T;
+export function readPackageJson<Value>(packagePath: string): Value {
+  return JSON.parse(readPackageText(packagePath)) as Value;
 }
 
 /** Returns JSON with one property or table row per line. */

@@ -44,9 +44,12 @@ function getCoordinateKey(record: CurrentRecord): string {
   return `${record.country}:${Number(record.lat)}:${Number(record.lng)}`;
 }
 
-function isNearby(a: CurrentRecord, b: CurrentRecord): boolean {
-  const distance = Math.hypot(Number(a.lat) - Number(b.lat), Number(a.lng) - Number(b.lng));
-  return a.country === b.country && distance <= MAX_COORDINATE_DRIFT_DEGREES;
+function isNearby(left: CurrentRecord, right: CurrentRecord): boolean {
+  const distance = Math.hypot(
+    Number(left.lat) - Number(right.lat),
+    Number(left.lng) - Number(right.lng),
+  );
+  return left.country === right.country && distance <= MAX_COORDINATE_DRIFT_DEGREES;
 }
 
 /** Joins on coordinates or, where GeoNames has moved them, on a known name nearby. */

@@ -1,25 +1,15 @@
 import { MAX_RESULT_COUNT, type CatalogData, type KeyIndex } from '@/app/domain/search/catalogData';
 import { foldText } from '@/app/domain/search/foldText';
 
+import type { CatalogSource, WithCities } from './catalogSource';
 import { groupItems, selectFirstPerKey } from './collections';
-import type { Country } from './countries';
 import { isCapital } from './geoNames';
 import { getOverrideKey, OVERRIDES } from './overrides';
+import { findNamesakeCity, findPrimaryCity, getZoneLocation, isNamedAfter } from './primaryCity';
 import type { Region } from './regions';
 import { addJoinedKeys, listAlternateKeys, listKeys, listSuffixKeys } from './searchKeys';
 import type { CatalogCity } from './selectCities';
 import type { TimeZone } from './timeZones';
-import { findNamesakeCity, findZoneCity, getZoneLocation, isNamedAfter } from './zoneCity';
-
-/** A country, region or zone with its cities, largest first. */
-export type WithCities<Area> = Area & { cities: CatalogCity[] };
-
-export interface CatalogSource {
-  cities: CatalogCity[];
-  countries: WithCities<Country>[];
-  regions: WithCities<Region>[];
-  zones: WithCities<TimeZone>[];
-}
 
 interface IndexEntry {
   key: string;
@@ -39,9 +29,9 @@ function createEntriesPerZone(keys: string[], cities: CatalogCity[]): IndexEntry
   return createEntries(keys, firstCities);
 }
 
-function compareEntries(a: IndexEntry, b: IndexEntry): number {
-  if (a.key === b.key) return a.cityIndex - b.cityIndex;
-  return a.key < b.key ? -1 : 1;
+function compareEntries(left: IndexEntry, right: IndexEntry): number {
+  if (left.key === right.key) return left.cityIndex - right.cityIndex;
+  return left.key < right.key ? -1 : 1;
 }
 
 function buildIndex(...entryLists: IndexEntry[][]): KeyIndex {
@@ -85,20 +75,20 @@ function listRegionZoneEntries({ name, cities }: WithCities<Region>): IndexEntry
   return createEntriesPerZone(addJoinedKeys(listKeys([name])), [...namesakes, ...cities]);
 }
 
-/** A legacy id such as America/Montreal prefers its namesake to the zone's own city. */
+/** A legacy id such as America/Montreal prefers its namesake to the zone's primary city. */
 function listZoneIdEntries({ tzId, equivalentIds, cities }: WithCities<TimeZone>): IndexEntry[] {
   return equivalentIds.flatMap((id) => {
     const namesake = id.includes('/') ? findNamesakeCity(id, cities) : undefined;
-    return createEntries([foldText(id)], [namesake ?? findZoneCity(tzId, cities)]);
+    return createEntries([foldText(id)], [namesake ?? findPrimaryCity(tzId, cities)]);
   });
 }
 
-function listZoneCityEntries(
+function listPrimaryCityEntries(
   zones: WithCities<TimeZone>[],
   getNames: (tzId: string) => string[] | undefined,
 ): IndexEntry[] {
   return zones.flatMap(({ tzId, cities }) =>
-    createEntries(listKeys(getNames(tzId) ?? []), [findZoneCity(tzId, cities)]),
+    createEntries(listKeys(getNames(tzId) ?? []), [findPrimaryCity(tzId, cities)]),
   );
 }
 
@@ -106,10 +96,10 @@ export function buildIndexes(source: CatalogSource): CatalogData['indexes'] {
   const { cities, countries, regions, zones } = source;
   return {
     abbreviation: buildIndex(
-      listZoneCityEntries(zones, (tzId) => OVERRIDES.zoneAbbreviations[tzId]),
+      listPrimaryCityEntries(zones, (tzId) => OVERRIDES.zoneAbbreviations[tzId]),
     ),
     secondaryAbbreviation: buildIndex(
-      listZoneCityEntries(zones, (tzId) => OVERRIDES.secondaryZoneAbbreviations[tzId]),
+      listPrimaryCityEntries(zones, (tzId) => OVERRIDES.secondaryZoneAbbreviations[tzId]),
     ),
     countryZone: buildIndex(
       countries.flatMap((country) =>
@@ -125,7 +115,7 @@ export function buildIndexes(source: CatalogSource): CatalogData['indexes'] {
     regionZone: buildIndex(regions.flatMap(listRegionZoneEntries)),
     alternateName: buildIndex(
       listAlternateEntries(cities),
-      listZoneCityEntries(zones, (tzId) => [getZoneLocation(tzId)]),
+      listPrimaryCityEntries(zones, (tzId) => [getZoneLocation(tzId)]),
     ),
     nameSuffix: buildIndex(
       cities.flatMap((city) => createEntries(listSuffixKeys(city.name), [city])),

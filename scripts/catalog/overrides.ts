@@ -10,7 +10,7 @@ interface Overrides {
   excludedCities: string[];
   cityAliases: Lookup<string[]>;
   regionNames: Lookup<string>;
-  regionAliases: Lookup<string>;
+  regionPostalCodes: Lookup<string>;
   countryNames: Lookup<string>;
   countryAliases: Lookup<string[]>;
   syntheticCityNames: Lookup<string>;

@@ -15,7 +15,7 @@ const namesByCode = readRegionNames();
 export function readRegion(code: string): Region {
   const [countryCode, adminCode] = code.split('.');
   // The GeoNames codes of US states are their postal codes.
-  const postalCode = countryCode === 'US' ? adminCode : (OVERRIDES.regionAliases[code] ?? '');
+  const postalCode = countryCode === 'US' ? adminCode : (OVERRIDES.regionPostalCodes[code] ?? '');
   const name = OVERRIDES.regionNames[code] ?? namesByCode.get(code) ?? '';
   return { code, countryCode, name, postalCode };
 }

@@ -61,7 +61,7 @@ export function listSuffixKeys(name: string): string[] {
   return words.map((_, index) => words.slice(index).join(' ')).slice(1);
 }
 
-function isUsefulAlternateName(name: string, city: SourceCity): boolean {
+function shouldIndexAlternateName(name: string, city: SourceCity): boolean {
   const key = foldText(name);
   if (!LATIN_KEY_PATTERN.test(key)) {
     return isNationalCapital(city) || city.population >= MIN_POPULATION_FOR_ALL_SCRIPTS;
@@ -72,6 +72,6 @@ function isUsefulAlternateName(name: string, city: SourceCity): boolean {
 /** Returns the keys of the city's native and foreign names, and of its name without spaces. */
 export function listAlternateKeys(city: SourceCity): string[] {
   if (!isNationalCapital(city) && city.population < MIN_POPULATION_FOR_LATIN_NAMES) return [];
-  const names = city.alternateNames.filter((name) => isUsefulAlternateName(name, city));
+  const names = city.alternateNames.filter((name) => shouldIndexAlternateName(name, city));
   return [...names.map(foldText), ...addJoinedKeys(listKeys([city.name]))].filter(Boolean);
 }

@@ -1,17 +1,17 @@
 import { foldText } from '@/app/domain/search/foldText';
+import { getLabelLength, MAX_LABEL_LENGTH } from '@/app/domain/zone';
 
 import { groupItems, selectFirstPerKey } from './collections';
 import { isCapital, type SourceCity } from './geoNames';
 import { getOverrideKey, OVERRIDES } from './overrides';
+import { findPrimaryCity } from './primaryCity';
 import { UTC_TZ_ID, type TimeZone } from './timeZones';
-import { findZoneCity } from './zoneCity';
 
 export interface CatalogCity extends SourceCity {
   cityIndex: number;
 }
 
 const MIN_POPULATION = 12_000;
-const MAX_NAME_LENGTH = 40;
 
 /** Ranking needs a population. GeoNames records 0 where it is unknown, and UTC has none. */
 const MIN_RANKING_POPULATION = 1000;
@@ -30,7 +30,7 @@ function correctCity(city: SourceCity, currentTzIds: Map<string, string>): Sourc
   return { ...city, name, tzId };
 }
 
-function isNotable(city: SourceCity): boolean {
+function isLargeOrCapital(city: SourceCity): boolean {
   return city.population >= MIN_POPULATION || isCapital(city);
 }
 
@@ -61,12 +61,12 @@ function createSyntheticCity({ tzId, countryCode }: TimeZone): SourceCity {
 function selectZoneCities(zone: TimeZone, zoneCities: SourceCity[]): SourceCity[] {
   const candidates = zoneCities.filter((city) => !isExcluded(city));
   if (candidates.length === 0) return [createSyntheticCity(zone)];
-  const zoneCity = findZoneCity(zone.tzId, candidates);
-  return candidates.filter((city) => city === zoneCity || isNotable(city));
+  const primaryCity = findPrimaryCity(zone.tzId, candidates);
+  return candidates.filter((city) => city === primaryCity || isLargeOrCapital(city));
 }
 
 function sortByPopulation(cities: SourceCity[]): SourceCity[] {
-  return cities.toSorted((a, b) => b.population - a.population);
+  return cities.toSorted((left, right) => right.population - left.population);
 }
 
 /** Cities with equal keys would be indistinguishable in the results. */
@@ -75,8 +75,9 @@ function getDuplicateKey(city: SourceCity): string {
 }
 
 function validateCities(cities: SourceCity[]): void {
-  const longName = cities.find((city) => [...city.name].length > MAX_NAME_LENGTH)?.name;
-  if (longName) throw new Error(`name exceeds ${MAX_NAME_LENGTH} code points: ${longName}`);
+  // A city's name is the default label of its zone.
+  const longName = cities.find((city) => getLabelLength(city.name) > MAX_LABEL_LENGTH)?.name;
+  if (longName) throw new Error(`name exceeds ${MAX_LABEL_LENGTH} code points: ${longName}`);
 
   const cityKeys = new Set(cities.map(getOverrideKey));
   const overrideKeys = [...OVERRIDES.includedCities, ...Object.keys(OVERRIDES.cityAliases)];

@@ -1,9 +1,9 @@
 import type { CatalogData, CityRow, RegionRow, ZoneRow } from '@/app/domain/search/catalogData';
 
-import type { CatalogSource } from './indexes';
+import type { CatalogSource } from './catalogSource';
+import { findPrimaryCity } from './primaryCity';
 import { listKeys } from './searchKeys';
 import { UTC_TZ_ID } from './timeZones';
-import { findZoneCity } from './zoneCity';
 
 function buildCountryRecords({ countries }: CatalogSource): CatalogData['countries'] {
   return Object.fromEntries(
@@ -25,8 +25,8 @@ function buildRegionRows({ regions }: CatalogSource): RegionRow[] {
 function buildZoneRows({ zones }: CatalogSource): ZoneRow[] {
   const getSortKey = ([tzId, cityIndex]: ZoneRow): number => (tzId === UTC_TZ_ID ? -1 : cityIndex);
   return zones
-    .map(({ tzId, cities }): ZoneRow => [tzId, findZoneCity(tzId, cities).cityIndex])
-    .sort((a, b) => getSortKey(a) - getSortKey(b));
+    .map(({ tzId, cities }): ZoneRow => [tzId, findPrimaryCity(tzId, cities).cityIndex])
+    .sort((left, right) => getSortKey(left) - getSortKey(right));
 }
 
 function buildCityRows({ cities, regions }: CatalogSource, zoneRows: ZoneRow[]): CityRow[] {

@@ -13,10 +13,10 @@ export function isNamedAfter(city: SourceCity, foldedName: string): boolean {
 }
 
 /** Returns the first of zoneCities that tzId is named after. */
-export function findNamesakeCity<T extends SourceCity>(
+export function findNamesakeCity<City extends SourceCity>(
   tzId: string,
-  zoneCities: T[],
-): T | undefined {
+  zoneCities: City[],
+): City | undefined {
   const location = getZoneLocation(tzId);
   return (
     zoneCities.find((city) => isNamedAfter(city, location)) ??
@@ -24,7 +24,7 @@ export function findNamesakeCity<T extends SourceCity>(
   );
 }
 
-/** Returns the zone's own city: its namesake, the national capital or the first of zoneCities. */
-export function findZoneCity<T extends SourceCity>(tzId: string, zoneCities: T[]): T {
+/** Returns the namesake of tzId, or else the national capital, or else the first of zoneCities. */
+export function findPrimaryCity<City extends SourceCity>(tzId: string, zoneCities: City[]): City {
   return findNamesakeCity(tzId, zoneCities) ?? zoneCities.find(isNationalCapital) ?? zoneCities[0];
 }
