@@ -2,9 +2,7 @@ import { formatInterval } from '@/app/domain/format/time';
 import { computeDayCoverage } from '@/app/domain/planner/dayCoverage';
 import { getDayRange } from '@/app/domain/time/wallTime';
 import { createZone, parseDay, parseHours } from '@/test/support/builders';
-
-const LONDON = createZone('Europe/London');
-const NEW_YORK = createZone('America/New_York');
+import { LONDON, NEW_YORK, SYDNEY } from '@/test/support/sampleZones';
 
 /** Returns the coverage of date in London, with each segment as [times, workingCount]. */
 function getCoverage(participants, date) {
@@ -39,7 +37,7 @@ test('merges adjacent segments with equal counts', () => {
 });
 
 test('counts no overlap minutes unless every participant is working', () => {
-  const coverage = getCoverage([LONDON, NEW_YORK, createZone('Australia/Sydney')], '2027-01-14');
+  const coverage = getCoverage([LONDON, NEW_YORK, SYDNEY], '2027-01-14');
 
   expect(coverage).toMatchObject({ maxWorkingCount: 2, overlapMinutes: 0 });
 });

@@ -1,13 +1,7 @@
 import { formatZoneTime } from '@/app/domain/format/time';
 import { rankMeetingSlots } from '@/app/domain/planner/meetingSlots';
 import { createZone, parseDay, parseHours } from '@/test/support/builders';
-
-const LONDON = createZone('Europe/London');
-const NEW_YORK = createZone('America/New_York');
-const LOS_ANGELES = createZone('America/Los_Angeles');
-const KOLKATA = createZone('Asia/Kolkata');
-const TOKYO = createZone('Asia/Tokyo');
-const SYDNEY = createZone('Australia/Sydney');
+import { KOLKATA, LONDON, LOS_ANGELES, NEW_YORK, SYDNEY, TOKYO } from '@/test/support/sampleZones';
 
 function createLondonZone(hours) {
   return createZone('Europe/London', parseHours(hours));
@@ -49,11 +43,11 @@ describe('without a common window', () => {
     expect(listStartTimes([LONDON], { date: '2027-01-16' })).toEqual(['09:00']);
   });
 
-  test('ignores a cheaper neighbor that is in the past', () => {
+  test('ignores a lower-cost neighbor that is in the past', () => {
     expect(listStartTimes([LONDON, TOKYO], { now: '2027-01-13T09:20Z' })[0]).toBe('09:30');
   });
 
-  test('omits 23:45 when 00:00 on the next day is cheaper', () => {
+  test('omits 23:45 when 00:00 on the next day has a lower cost', () => {
     const participants = [createLondonZone('01:00-09:00')];
 
     expect(listStartTimes(participants, { now: '2027-01-13T23:00Z' })).toEqual([]);

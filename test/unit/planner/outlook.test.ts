@@ -4,10 +4,11 @@ import { rankMeetingSlots } from '@/app/domain/planner/meetingSlots';
 import { formatOutlook, getOverlapOutlook } from '@/app/domain/planner/outlook';
 import { createZone, EVERY_DAY, parseDay, parseHours } from '@/test/support/builders';
 import { meetingQuery } from '@/test/support/plannerArbitraries';
+import { LONDON, LOS_ANGELES, NEW_YORK, TOKYO } from '@/test/support/sampleZones';
 
 const DEVICE_TZ_ID = 'Europe/London';
-const LONDON_AND_NEW_YORK = [createZone('Europe/London'), createZone('America/New_York')];
-const LONDON_AND_TOKYO = [createZone('Europe/London'), createZone('Asia/Tokyo')];
+const LONDON_AND_NEW_YORK = [LONDON, NEW_YORK];
+const LONDON_AND_TOKYO = [LONDON, TOKYO];
 
 function getOutlook(zones, now, overrides = {}) {
   const query = { zones, deviceTzId: DEVICE_TZ_ID, now: Date.parse(now), durationMinutes: 60 };
@@ -34,17 +35,17 @@ describe('with a common window', () => {
     expect(getOutlookText(LONDON_AND_NEW_YORK, now)).toBe(expected);
   });
 
-  test('follows the clock format', () => {
+  test('applies clockFormat', () => {
     const text = getOutlookText(LONDON_AND_NEW_YORK, '2027-01-16T12:00Z', '12h');
 
     expect(text).toBe('Next Mon 2:00 PM–5:00 PM local');
   });
 
-  test('opens the planner on the day of the window', () => {
+  test('sets day to the day of the window', () => {
     expect(getOutlook(LONDON_AND_NEW_YORK, '2027-01-16T12:00Z').day).toBe(parseDay('2027-01-18'));
   });
 
-  test('opens the planner on today for a window that opened yesterday', () => {
+  test('sets day to today for a window that started yesterday', () => {
     const outlook = getOutlook(createLondonZones('22:00-06:00'), '2027-01-14T01:00Z');
 
     expect(outlook).toMatchObject({ kind: 'open', day: parseDay('2027-01-14') });
@@ -68,7 +69,7 @@ describe('with a common window', () => {
     expect(getOutlookText(zones, '2027-03-20T12:00Z')).toBe('Open now · around the clock');
   });
 
-  test('names only the start of a coming window of 24 hours or more', () => {
+  test('names only the start of an upcoming window of 24 hours or more', () => {
     const text = getOutlookText(createLondonZones('08:00-08:00'), '2027-01-16T12:00Z');
 
     expect(text).toBe('Next Mon from 08:00 local');
@@ -85,7 +86,7 @@ describe('with a common window', () => {
     [14, '2027-03-01T12:00Z', 'next'],
     [15, '2027-02-28T12:00Z', 'closestFit'],
   ])('for a window %i days after %s has kind %s', (_dayCount, now, expected) => {
-    const zones = [createZone('Europe/London'), createZone('America/Los_Angeles')];
+    const zones = [LONDON, LOS_ANGELES];
 
     expect(getOutlook(zones, now).kind).toBe(expected);
   });
@@ -118,8 +119,8 @@ test.each([
   ['the date', { now: Date.parse('2027-07-14T06:00Z') }, 'Wed 08:45–09:45'],
   ['the device zone', { deviceTzId: 'Asia/Tokyo' }, 'Wed 17:30–18:30'],
   ['the duration', { durationMinutes: 30 }, 'Wed 08:45–09:15'],
-  ['a zone', { zones: [LONDON_AND_TOKYO[0], createZone('Asia/Sakhalin')] }, 'Wed 08:15–09:15'],
-])('follows a change of %s between two calls', (_name, changes, expected) => {
+  ['a zone', { zones: [LONDON, createZone('Asia/Sakhalin')] }, 'Wed 08:15–09:15'],
+])('is not stale after a change of %s', (_name, changes, expected) => {
   const now = '2027-01-13T07:00Z';
   getOutlook(LONDON_AND_TOKYO, now);
 

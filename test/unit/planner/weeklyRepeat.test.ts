@@ -1,11 +1,8 @@
 import { formatShortDate } from '@/app/domain/format/date';
 import { listWeeklyChanges } from '@/app/domain/planner/weeklyRepeat';
 import { MS_PER_HOUR } from '@/app/domain/time/units';
-import { createZone, parseDay } from '@/test/support/builders';
-
-const LONDON = createZone('Europe/London');
-const NEW_YORK = createZone('America/New_York');
-const TOKYO = createZone('Asia/Tokyo');
+import { parseDay } from '@/test/support/builders';
+import { BERLIN, LONDON, NEW_YORK, TOKYO } from '@/test/support/sampleZones';
 
 function listChanges(participants, start) {
   const slot = { startUtc: Date.parse(start), endUtc: Date.parse(start) + MS_PER_HOUR };
@@ -16,7 +13,7 @@ function listChangeDates(participants, start) {
   return listChanges(participants, start).map((change) => formatShortDate(change.day));
 }
 
-test('lists each occurrence with those whose local time differs from the week before', () => {
+test('lists each occurrence with the participants whose local time changes', () => {
   expect(listChanges([LONDON, NEW_YORK, TOKYO], '2027-01-12T14:00Z')).toEqual([
     {
       day: parseDay('2027-03-16'),
@@ -34,7 +31,7 @@ test('lists each occurrence with those whose local time differs from the week be
 });
 
 test('lists nothing for a zone that changes with the device', () => {
-  expect(listChanges([createZone('Europe/Berlin')], '2027-01-12T14:00Z')).toEqual([]);
+  expect(listChanges([BERLIN], '2027-01-12T14:00Z')).toEqual([]);
 });
 
 test('includes a change in week 26', () => {

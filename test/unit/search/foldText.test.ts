@@ -14,7 +14,7 @@ test.each([
   ['keeps digits', 'Team 42', 'team 42'],
   ['keeps non-Latin letters', 'Москва 東京 मुंबई', 'москва 東京 मुंबई'],
   ['removes emoji', '❤️ Mum 👩‍💻', 'mum'],
-])('%s', (_title, text, expected) => {
+])('%s', (_name, text, expected) => {
   expect(foldText(text)).toBe(expected);
 });
 

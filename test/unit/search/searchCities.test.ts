@@ -129,7 +129,7 @@ describe('time zones', () => {
     ['IST', ['Asia/Kolkata', 'Europe/Dublin', 'Asia/Jerusalem']],
     ['BST', ['Europe/London', 'Asia/Dhaka']],
     ['CST', ['America/Chicago', 'Asia/Shanghai']],
-  ])('%s lists its meanings first', (query, expectedTzIds) => {
+  ])('the abbreviation %s lists its zones first', (query, expectedTzIds) => {
     expect(searchTzIds(query).slice(0, expectedTzIds.length)).toEqual(expectedTzIds);
   });
 

@@ -9,6 +9,7 @@ import {
   launchStore,
   listLabels,
   loadState,
+  loadStateWithValue,
   LONDON,
   SETTINGS,
   TOKYO,
@@ -25,9 +26,7 @@ const CORRUPT_VALUES = [
 ];
 
 test.each(CORRUPT_VALUES)('resets only the zones when their key holds $name', async ({ value }) => {
-  const storage = createStorage();
-  storage.values.set(ZONES_KEY, value);
-  expect(await loadState(storage)).toMatchObject({
+  expect(await loadStateWithValue(ZONES_KEY, value)).toMatchObject({
     zones: [],
     settings: SETTINGS,
     corruption: { zonesReset: true, droppedZoneCount: 0, settingsReset: false },
@@ -37,9 +36,7 @@ test.each(CORRUPT_VALUES)('resets only the zones when their key holds $name', as
 test.each(CORRUPT_VALUES)(
   'resets only the settings when their key holds $name',
   async ({ value }) => {
-    const storage = createStorage();
-    storage.values.set(SETTINGS_KEY, value);
-    expect(await loadState(storage)).toMatchObject({
+    expect(await loadStateWithValue(SETTINGS_KEY, value)).toMatchObject({
       zones: [LONDON, BERLIN, TOKYO],
       settings: DEFAULT_SETTINGS,
       corruption: { zonesReset: false, droppedZoneCount: 0, settingsReset: true },

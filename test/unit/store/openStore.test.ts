@@ -3,7 +3,7 @@ import { openStore } from '@/app/store/openStore';
 import { SETTINGS_KEY, ZONES_KEY } from '@/app/store/storageFormat';
 import { createFakeServices } from '@/test/fakes/createFakeServices';
 import { InMemoryStorage } from '@/test/fakes/InMemoryStorage';
-import sample from '@/test/fixtures/storage-v1.json';
+import STORAGE_V1 from '@/test/fixtures/storage-v1.json';
 
 import {
   BERLIN,
@@ -27,12 +27,16 @@ test('starts a fresh install with the defaults and no notice', async () => {
 
 test('opens the version 1 sample, which has no planner settings', async () => {
   const storage = new InMemoryStorage({
-    [ZONES_KEY]: JSON.stringify(sample[ZONES_KEY]),
-    [SETTINGS_KEY]: JSON.stringify(sample[SETTINGS_KEY]),
+    [ZONES_KEY]: JSON.stringify(STORAGE_V1[ZONES_KEY]),
+    [SETTINGS_KEY]: JSON.stringify(STORAGE_V1[SETTINGS_KEY]),
   });
   expect(await loadState(storage)).toMatchObject({
-    zones: sample[ZONES_KEY].data,
-    settings: { ...sample[SETTINGS_KEY].data, plannerDurationMinutes: 60, plannerExcludedIds: [] },
+    zones: STORAGE_V1[ZONES_KEY].data,
+    settings: {
+      ...STORAGE_V1[SETTINGS_KEY].data,
+      plannerDurationMinutes: 60,
+      plannerExcludedIds: [],
+    },
     corruption: null,
   });
 });
@@ -66,32 +70,45 @@ describe('duplicate ids', () => {
 });
 
 describe('failed read', () => {
-  test('returns readFailed and writes nothing', async () => {
+  async function openWithFailingReads() {
     const storage = createStorage();
     storage.failsReads = true;
-    expect(await openStore(createFakeServices({ storage }))).toEqual({ status: 'readFailed' });
+    return { storage, result: await openStore(createFakeServices({ storage })) };
+  }
+
+  test('returns readFailed', async () => {
+    const { result } = await openWithFailingReads();
+    expect(result).toEqual({ status: 'readFailed' });
+  });
+
+  test('writes nothing', async () => {
+    const { storage } = await openWithFailingReads();
     expect(storage.writtenKeys).toEqual([]);
   });
 
   test('loads every zone on a retry', async () => {
-    const storage = createStorage();
-    storage.failsReads = true;
-    await openStore(createFakeServices({ storage }));
+    const { storage } = await openWithFailingReads();
     storage.failsReads = false;
     expect((await loadState(storage)).zones).toEqual([LONDON, BERLIN, TOKYO]);
   });
 });
 
 describe('newer format version', () => {
-  test.each([ZONES_KEY, SETTINGS_KEY])(
-    'in %s returns newerVersion and writes nothing',
-    async (key) => {
-      const storage = createStorage();
-      storage.values.set(key, '{"version":2,"records":{}}');
-      expect(await openStore(createFakeServices({ storage }))).toEqual({ status: 'newerVersion' });
-      expect(storage.writtenKeys).toEqual([]);
-    },
-  );
+  async function openWithNewerVersion(key) {
+    const storage = createStorage();
+    storage.values.set(key, '{"version":2,"records":{}}');
+    return { storage, result: await openStore(createFakeServices({ storage })) };
+  }
+
+  test.each([ZONES_KEY, SETTINGS_KEY])('in %s returns newerVersion', async (key) => {
+    const { result } = await openWithNewerVersion(key);
+    expect(result).toEqual({ status: 'newerVersion' });
+  });
+
+  test.each([ZONES_KEY, SETTINGS_KEY])('in %s writes nothing', async (key) => {
+    const { storage } = await openWithNewerVersion(key);
+    expect(storage.writtenKeys).toEqual([]);
+  });
 
   test('takes precedence over corruption of the other key', async () => {
     const storage = new InMemoryStorage({ [ZONES_KEY]: '{', [SETTINGS_KEY]: '{"version":2}' });

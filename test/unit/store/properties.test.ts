@@ -2,6 +2,7 @@ import * as fc from 'fast-check';
 
 import { MEETING_DURATIONS, settingsSchema } from '@/app/domain/settings';
 import { serializeValue, SETTINGS_KEY, ZONES_KEY } from '@/app/store/storageFormat';
+import { EVERY_DAY } from '@/test/support/builders';
 
 import {
   BERLIN,
@@ -11,6 +12,7 @@ import {
   flushWrites,
   launchStore,
   loadState,
+  loadStateWithValue,
   LONDON,
   QUIZ_ANSWERS,
   SETTINGS,
@@ -26,11 +28,11 @@ const draftArbitrary = fc
     label: fc.string({ unit: 'binary', maxLength: 40 }).map((text) => text.trim() || 'Label'),
     workStart: minuteArbitrary,
     workEnd: minuteArbitrary,
-    workDays: fc.subarray([0, 1, 2, 3, 4, 5, 6], { minLength: 1 }),
+    workDays: fc.subarray(EVERY_DAY, { minLength: 1 }),
   })
   .map((fields) => ({ ...SYDNEY_DRAFT, ...fields }));
 
-/** Returns random text, random JSON, and the value for data with one range cut out of it. */
+/** Returns random text, random JSON, and serialized data with one substring removed. */
 function createStoredStringArbitrary(data) {
   const value = serializeValue(data);
   return fc.oneof(
@@ -75,24 +77,29 @@ const stepArbitrary = fc.record({
   writeOutcome: fc.constantFrom('succeeded', 'failed', 'pending'),
 });
 
-test('any string in the zones key loads and leaves the settings intact', async () => {
+test('any string in the zones key leaves the settings intact', async () => {
   await fc.assert(
     fc.asyncProperty(createStoredStringArbitrary([LONDON, BERLIN]), async (value) => {
-      const storage = createStorage();
-      storage.values.set(ZONES_KEY, value);
-      expect((await loadState(storage)).settings).toEqual(SETTINGS);
+      const { settings } = await loadStateWithValue(ZONES_KEY, value);
+      expect(settings).toEqual(SETTINGS);
     }),
   );
 });
 
-test('any string in the settings key loads as valid settings and leaves the zones intact', async () => {
+test('any string in the settings key leaves the zones intact', async () => {
   await fc.assert(
     fc.asyncProperty(createStoredStringArbitrary(SETTINGS), async (value) => {
-      const storage = createStorage();
-      storage.values.set(SETTINGS_KEY, value);
-      const state = await loadState(storage);
-      expect(settingsSchema.safeParse(state.settings).success).toBe(true);
-      expect(state.zones).toEqual([LONDON, BERLIN, TOKYO]);
+      const { zones } = await loadStateWithValue(SETTINGS_KEY, value);
+      expect(zones).toEqual([LONDON, BERLIN, TOKYO]);
+    }),
+  );
+});
+
+test('any string in the settings key loads as valid settings', async () => {
+  await fc.assert(
+    fc.asyncProperty(createStoredStringArbitrary(SETTINGS), async (value) => {
+      const { settings } = await loadStateWithValue(SETTINGS_KEY, value);
+      expect(settingsSchema.safeParse(settings).success).toBe(true);
     }),
   );
 });

@@ -39,6 +39,13 @@ export async function loadState(storage) {
   return store.getState();
 }
 
+/** Returns the state that a launch loads from the default storage if key holds value. */
+export function loadStateWithValue(key, value) {
+  const storage = createStorage();
+  storage.values.set(key, value);
+  return loadState(storage);
+}
+
 export function listLabels(state) {
   return state.zones.map((zone) => zone.label);
 }

@@ -140,20 +140,21 @@ describe('the offset cache', () => {
 });
 
 describe('listTransitions', () => {
-  const spring = Date.parse('2027-03-28T01:00Z');
-  const autumn = Date.parse('2027-10-31T01:00Z');
+  const springTransition = Date.parse('2027-03-28T01:00Z');
+  const autumnTransition = Date.parse('2027-10-31T01:00Z');
   const year = { startUtc: Date.parse('2027-01-01'), endUtc: Date.parse('2028-01-01') };
 
   test('returns the transitions in ascending order', () => {
-    expect(listTransitions('Europe/London', year)).toEqual([spring, autumn]);
+    expect(listTransitions('Europe/London', year)).toEqual([springTransition, autumnTransition]);
   });
 
   test('includes startUtc and excludes endUtc', () => {
-    expect(listTransitions('Europe/London', { startUtc: spring, endUtc: autumn })).toEqual([
-      spring,
-    ]);
+    expect(
+      listTransitions('Europe/London', { startUtc: springTransition, endUtc: autumnTransition }),
+    ).toEqual([springTransition]);
   });
 
+  // The transition on 2023-03-24 is exactly on a period boundary of the offset cache.
   test.each(['2022-03-25', '2023-03-24', '2024-03-29', '2025-03-28', '2026-03-27', '2027-03-26'])(
     'includes a transition at 00:00 UTC on %s in a range that starts with it',
     (date) => {

@@ -1,7 +1,6 @@
 import { getWorkStatus } from '@/app/domain/workStatus';
 import { createZone, parseHours } from '@/test/support/builders';
-
-const LONDON = createZone('Europe/London');
+import { LONDON } from '@/test/support/sampleZones';
 
 test.each([
   ['00:59:59', 'off'],

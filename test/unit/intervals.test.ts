@@ -4,17 +4,19 @@ import { containsInstant, intersectIntervals, mergeIntervals } from '@/app/domai
 
 const INSTANTS = Array.from({ length: 50 }, (_, instant) => instant);
 
-const sortedIntervals = fc
+const sortedIntervalsArbitrary = fc
   .array(fc.tuple(fc.nat(40), fc.integer({ min: 1, max: 8 })))
   .map((pairs) =>
     pairs
       .map(([startUtc, length]) => ({ startUtc, endUtc: startUtc + length }))
       .sort((left, right) => left.startUtc - right.startUtc),
   );
-const disjointIntervals = sortedIntervals.map(mergeIntervals);
+const disjointIntervalsArbitrary = sortedIntervalsArbitrary.map(mergeIntervals);
 
 function listInstants(intervals) {
-  return INSTANTS.filter((instant) => intervals.some((each) => containsInstant(each, instant)));
+  return INSTANTS.filter((instant) =>
+    intervals.some((interval) => containsInstant(interval, instant)),
+  );
 }
 
 function hasStrictlyAscendingBounds(intervals) {
@@ -29,7 +31,7 @@ test('containsInstant includes startUtc and excludes endUtc', () => {
 describe('mergeIntervals', () => {
   test('preserves the set of instants', () => {
     fc.assert(
-      fc.property(sortedIntervals, (intervals) => {
+      fc.property(sortedIntervalsArbitrary, (intervals) => {
         expect(listInstants(mergeIntervals(intervals))).toEqual(listInstants(intervals));
       }),
     );
@@ -37,7 +39,7 @@ describe('mergeIntervals', () => {
 
   test('returns sorted intervals that do not touch', () => {
     fc.assert(
-      fc.property(sortedIntervals, (intervals) => {
+      fc.property(sortedIntervalsArbitrary, (intervals) => {
         expect(hasStrictlyAscendingBounds(mergeIntervals(intervals))).toBe(true);
       }),
     );
@@ -45,7 +47,7 @@ describe('mergeIntervals', () => {
 
   test('does not mutate its input', () => {
     fc.assert(
-      fc.property(sortedIntervals, (intervals) => {
+      fc.property(sortedIntervalsArbitrary, (intervals) => {
         const copy = intervals.map((interval) => ({ ...interval }));
 
         mergeIntervals(intervals);
@@ -59,7 +61,7 @@ describe('mergeIntervals', () => {
 describe('intersectIntervals', () => {
   test('returns the instants that are in both lists', () => {
     fc.assert(
-      fc.property(disjointIntervals, disjointIntervals, (left, right) => {
+      fc.property(disjointIntervalsArbitrary, disjointIntervalsArbitrary, (left, right) => {
         const rightInstants = listInstants(right);
         const expected = listInstants(left).filter((instant) => rightInstants.includes(instant));
 
@@ -70,7 +72,7 @@ describe('intersectIntervals', () => {
 
   test('returns sorted, non-empty intervals', () => {
     fc.assert(
-      fc.property(disjointIntervals, disjointIntervals, (left, right) => {
+      fc.property(disjointIntervalsArbitrary, disjointIntervalsArbitrary, (left, right) => {
         expect(hasStrictlyAscendingBounds(intersectIntervals(left, right))).toBe(true);
       }),
     );
