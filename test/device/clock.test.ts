@@ -28,7 +28,6 @@ function startClock() {
 
 beforeEach(() => {
   jest.useFakeTimers({ now: Date.parse('2027-01-13T11:50:07.250Z') });
-  jest.clearAllMocks();
   setDeviceZone('Europe/London');
 });
 
@@ -52,10 +51,16 @@ describe('timer', () => {
 
   test('is shared by all subscribers', () => {
     const clock = createDeviceClock();
+    for (let index = 0; index < 100; index += 1) clock.subscribe(jest.fn());
+    jest.advanceTimersByTime(1000);
+    expect(jest.getTimerCount()).toBe(1);
+  });
+
+  test('notifies each subscriber once per tick', () => {
+    const clock = createDeviceClock();
     const listeners = Array.from({ length: 100 }, () => jest.fn());
     for (const listener of listeners) clock.subscribe(listener);
     jest.advanceTimersByTime(1000);
-    expect(jest.getTimerCount()).toBe(1);
     for (const listener of listeners) expect(listener).toHaveBeenCalledTimes(1);
   });
 

@@ -7,10 +7,6 @@ jest.mock('expo-keep-awake', () => ({
   deactivateKeepAwake: jest.fn(async () => {}),
 }));
 
-beforeEach(() => {
-  jest.clearAllMocks();
-});
-
 test("activates the app's own tag", () => {
   deviceKeepAwake.setEnabled(true);
   expect(activateKeepAwakeAsync).toHaveBeenCalledWith('amberline');

@@ -11,21 +11,24 @@ export class FakeClock implements Clock {
     this.tzId = tzId;
   }
 
-  // Arrow functions, because hooks pass these to useSyncExternalStore without a receiver.
-  now = (): number => this.instant;
+  now(): number {
+    return this.instant;
+  }
 
-  getTimeZoneId = (): string => this.tzId;
+  getTimeZoneId(): string {
+    return this.tzId;
+  }
 
-  subscribe = (listener: () => void): (() => void) => {
+  subscribe(listener: () => void): () => void {
     this.listeners.add(listener);
     return () => {
       this.listeners.delete(listener);
     };
-  };
+  }
 
-  resync = (): void => {
+  resync(): void {
     this.listeners.forEach((listener) => listener());
-  };
+  }
 
   advance(durationMs: number): void {
     this.instant += durationMs;

@@ -5,15 +5,15 @@ export class FakeHaptics implements Haptics {
   tapCount = 0;
   longPressCount = 0;
 
-  playTick = (): void => {
+  playTick(): void {
     this.tickCount += 1;
-  };
+  }
 
-  playTap = (): void => {
+  playTap(): void {
     this.tapCount += 1;
-  };
+  }
 
-  playLongPress = (): void => {
+  playLongPress(): void {
     this.longPressCount += 1;
-  };
+  }
 }

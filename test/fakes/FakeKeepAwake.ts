@@ -3,7 +3,7 @@ import type { KeepAwake } from '@/app/services/keepAwake';
 export class FakeKeepAwake implements KeepAwake {
   isEnabled = false;
 
-  setEnabled = (isEnabled: boolean): void => {
+  setEnabled(isEnabled: boolean): void {
     this.isEnabled = isEnabled;
-  };
+  }
 }

@@ -4,8 +4,8 @@ import type { IdGenerator } from '@/app/services/idGenerator';
 export class SequentialIdGenerator implements IdGenerator {
   private idCount = 0;
 
-  createId = (): string => {
+  createId(): string {
     this.idCount += 1;
     return `id-${this.idCount}`;
-  };
+  }
 }
