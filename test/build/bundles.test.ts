@@ -5,6 +5,10 @@ import { createTemporaryDirectory, findFiles, PROJECT_ROOT, runExpo } from './su
 
 const EXPORT_TIMEOUT_MS = 600_000;
 
+/** The only Linux binary of hermes-compiler is for x64. */
+const BYTECODE_ARGS =
+  process.platform === 'linux' && process.arch !== 'x64' ? ['--no-bytecode'] : [];
+
 const outputDirectory = createTemporaryDirectory();
 
 /** Returns the path, relative to the project root, of each module in the bundle for platform. */
@@ -18,7 +22,7 @@ function listBundledFiles(platform) {
 beforeAll(() => {
   const platformArgs = ['--platform', 'ios', '--platform', 'android'];
   runExpo(
-    ['export', ...platformArgs, '--source-maps', '--output-dir', outputDirectory],
+    ['export', ...platformArgs, ...BYTECODE_ARGS, '--source-maps', '--output-dir', outputDirectory],
     PROJECT_ROOT,
   );
 }, EXPORT_TIMEOUT_MS);
