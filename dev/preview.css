@@ -24,7 +24,7 @@ input {
   visibility: hidden;
 }
 
-/* react-native-web ignores snapToInterval. */
+/* react-native-web ignores snapToOffsets. */
 [data-testid='time-wheel'] {
   scroll-snap-type: y mandatory;
 }

@@ -39,7 +39,7 @@ export function ClockText({
   const digits = formatClockDigits(minuteOfDay, clockFormat);
   const second = (wallTime % MS_PER_MINUTE) / MS_PER_SECOND;
   return (
-    <Text variant={variant} color={color} maxFontSizeMultiplier={maxScale}>
+    <Text variant={variant} color={color} maxFontSizeMultiplier={maxScale} style={styles[variant]}>
       {hasFixedWidth ? digits.padStart('10:00'.length, NO_BREAK_SPACE) : digits}
       <NativeText
         maxFontSizeMultiplier={maxScale}
@@ -57,6 +57,9 @@ export function ClockText({
 }
 
 const styles = StyleSheet.create({
+  // iOS centers text only in a line of at least the font's own height. The margins remove the excess.
+  display: { lineHeight: 52, marginVertical: -5 },
+  title: { lineHeight: 40, marginVertical: -4 },
   seconds: { fontFamily: fonts.regular, color: colors.secondary, letterSpacing: 0 },
   dayPeriod: { fontSize: typography.caption.fontSize, letterSpacing: 0 },
 });

@@ -8,33 +8,54 @@ import { BAR_HEIGHT } from './TimelineBar';
 
 const HANDLE_WIDTH = 12;
 
-interface ScrubCursorProps {
-  minute: SharedValue<number | null>;
+interface CursorProps<Minute> {
+  minute: Minute;
   pointsPerMinute: number;
-  /** The length of the highlighted range that starts at the cursor. */
-  rangeMinutes: number;
+  /** The width of the highlighted range that starts at the cursor. */
+  rangeWidth: number;
 }
 
-export function ScrubCursor({
+function CursorShape({ rangeWidth }: { rangeWidth: number }): ReactNode {
+  return (
+    <>
+      <View style={[styles.column, styles.range, { width: rangeWidth }]} />
+      <View style={[styles.column, styles.line]} />
+      <View style={styles.handle} />
+    </>
+  );
+}
+
+/** The cursor between touches. State positions it, so it always matches the displayed times. */
+export function StaticCursor({
   minute,
   pointsPerMinute,
-  rangeMinutes,
-}: ScrubCursorProps): ReactNode {
+  rangeWidth,
+}: CursorProps<number>): ReactNode {
+  return (
+    <View style={[styles.column, { left: minute * pointsPerMinute }]}>
+      <CursorShape rangeWidth={rangeWidth} />
+    </View>
+  );
+}
+
+/** The cursor during a touch. The UI thread positions it. */
+export function DraggedCursor({
+  minute,
+  pointsPerMinute,
+  rangeWidth,
+}: CursorProps<SharedValue<number>>): ReactNode {
   const positionStyle = useAnimatedStyle(() => ({
-    opacity: minute.get() === null ? 0 : 1,
-    transform: [{ translateX: (minute.get() ?? 0) * pointsPerMinute }],
+    transform: [{ translateX: minute.get() * pointsPerMinute }],
   }));
   return (
     <Animated.View style={[styles.column, positionStyle]}>
-      <View style={[styles.column, styles.range, { width: rangeMinutes * pointsPerMinute }]} />
-      <View style={[styles.column, styles.line]} />
-      <View style={styles.handle} />
+      <CursorShape rangeWidth={rangeWidth} />
     </Animated.View>
   );
 }
 
 const styles = StyleSheet.create({
-  column: { position: 'absolute', top: 0, bottom: 0, left: 0 },
+  column: { position: 'absolute', top: 0, bottom: 0, left: 0, width: HANDLE_WIDTH },
   range: { backgroundColor: colors.text, opacity: 0.3 },
   line: { left: -1, width: 2, backgroundColor: colors.text },
   handle: {

@@ -11,7 +11,7 @@ import { useSetting } from '@/app/hooks/useAppState';
 import { useCurrentMinute } from '@/app/hooks/useClock';
 
 import { getAdjustableProps } from '../ui/adjustableProps';
-import { ScrubCursor } from './ScrubCursor';
+import { DraggedCursor, StaticCursor } from './ScrubCursor';
 import { Timeline } from './Timeline';
 import { TimelineBar } from './TimelineBar';
 import { useScrubGesture } from './useScrubGesture';
@@ -44,10 +44,9 @@ export function Scrubber({
     },
     [haptics, onChange],
   );
-  const { gesture, displayedMinute } = useScrubGesture({
+  const { gesture, isScrubbing, pointerMinute } = useScrubGesture({
     trackWidth,
     dayMinutes,
-    cursorMinute,
     onSnap: handleSnap,
   });
 
@@ -60,6 +59,10 @@ export function Scrubber({
     (direction) =>
       handleSnap(snapCursorMinute(minute + (direction > 0 ? STEP_MINUTES : -1), dayMinutes)),
   );
+
+  const pointsPerMinute = trackWidth / dayMinutes;
+  const rangeWidth = Math.min(durationMinutes, dayMinutes - minute) * pointsPerMinute;
+  const cursorSize = { pointsPerMinute, rangeWidth };
 
   return (
     <Timeline
@@ -76,11 +79,11 @@ export function Scrubber({
         </GestureDetector>
       }
       cursor={
-        <ScrubCursor
-          minute={displayedMinute}
-          pointsPerMinute={trackWidth / dayMinutes}
-          rangeMinutes={Math.min(durationMinutes, dayMinutes - minute)}
-        />
+        isScrubbing ? (
+          <DraggedCursor minute={pointerMinute} {...cursorSize} />
+        ) : (
+          cursorMinute !== null && <StaticCursor minute={cursorMinute} {...cursorSize} />
+        )
       }
     />
   );

@@ -1,12 +1,13 @@
 import { memo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import Svg, { Rect } from 'react-native-svg';
+import { Rect } from 'react-native-svg';
 
 import { colors, radii } from '@/app/constants/theme';
 import { listHourTicks, type TimelineDay } from '@/app/domain/timeline';
 import { useScreenLayout } from '@/app/hooks/useScreenLayout';
 
 import { getTrackExtent, getTrackPosition } from './geometry';
+import { TrackSvg } from './TrackSvg';
 import { TimelineAxis } from './TimelineAxis';
 
 export const BAR_HEIGHT = 32;
@@ -19,7 +20,7 @@ export const TimelineBar = memo(function TimelineBar({ day }: { day: TimelineDay
   return (
     <>
       <View style={styles.bar}>
-        <Svg width="100%" height={BAR_HEIGHT}>
+        <TrackSvg height={BAR_HEIGHT}>
           {ticks.slice(1, -1).map(({ instant, hasLabel }) => {
             const height = hasLabel ? 14 : 6;
             return (
@@ -42,7 +43,7 @@ export const TimelineBar = memo(function TimelineBar({ day }: { day: TimelineDay
               fill={colors.amber}
             />
           ))}
-        </Svg>
+        </TrackSvg>
       </View>
       <TimelineAxis ticks={ticks} range={range} />
     </>

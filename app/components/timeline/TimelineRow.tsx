@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import Svg, { Rect } from 'react-native-svg';
+import { Rect } from 'react-native-svg';
 
 import { colors, spacing } from '@/app/constants/theme';
 import { formatIntervals } from '@/app/domain/format/overlap';
@@ -13,6 +13,7 @@ import { useSetting } from '@/app/hooks/useAppState';
 import { layoutStyles } from '../ui/layoutStyles';
 import { Text } from '../ui/Text';
 import { getTrackExtent } from './geometry';
+import { TrackSvg } from './TrackSvg';
 
 const SPAN_HEIGHT = 6;
 
@@ -48,7 +49,7 @@ export function TimelineRow({ participant, day, height, labelWidth }: TimelineRo
         {participant.label}
       </Text>
       <View style={layoutStyles.fill}>
-        <Svg width="100%" height={SPAN_HEIGHT}>
+        <TrackSvg height={SPAN_HEIGHT}>
           <Rect y={2} width="100%" height={2} fill={colors.border} />
           {spans.map((span, index) => (
             <Rect
@@ -68,7 +69,7 @@ export function TimelineRow({ participant, day, height, labelWidth }: TimelineRo
               fill={colors.amber}
             />
           ))}
-        </Svg>
+        </TrackSvg>
       </View>
     </View>
   );

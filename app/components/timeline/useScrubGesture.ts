@@ -1,4 +1,4 @@
-import { useEffect, useMemo } from 'react';
+import { useMemo, useState } from 'react';
 import { Gesture, type PanGesture } from 'react-native-gesture-handler';
 import { type SharedValue, useSharedValue } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
@@ -8,37 +8,34 @@ import { snapCursorMinute } from '@/app/domain/timeline';
 interface ScrubGestureOptions {
   trackWidth: number;
   dayMinutes: number;
-  cursorMinute: number | null;
-  /** Called once per change of the snapped minute. */
+  /** Called when a touch starts, and once per change of the snapped minute. */
   onSnap: (cursorMinute: number) => void;
 }
 
 interface ScrubGesture {
   gesture: PanGesture;
-  /** Follows the pointer on the UI thread during a gesture, and cursorMinute otherwise. */
-  displayedMinute: SharedValue<number | null>;
+  isScrubbing: boolean;
+  /** The snapped minute under the pointer. Updated on the UI thread. */
+  pointerMinute: SharedValue<number>;
 }
 
 export function useScrubGesture({
   trackWidth,
   dayMinutes,
-  cursorMinute,
   onSnap,
 }: ScrubGestureOptions): ScrubGesture {
-  const displayedMinute = useSharedValue(cursorMinute);
-  const isScrubbing = useSharedValue(false);
-
-  useEffect(() => {
-    if (cursorMinute === null || !isScrubbing.get()) displayedMinute.set(cursorMinute);
-  }, [cursorMinute, displayedMinute, isScrubbing]);
+  const [isScrubbing, setIsScrubbing] = useState(false);
+  const pointerMinute = useSharedValue(0);
 
   const gesture = useMemo(() => {
-    function moveCursor({ x }: { x: number }): void {
+    function getMinuteAt(x: number): number {
       'worklet';
-      const minute = snapCursorMinute((x * dayMinutes) / trackWidth, dayMinutes);
-      isScrubbing.set(true);
-      if (minute === displayedMinute.get()) return;
-      displayedMinute.set(minute);
+      return snapCursorMinute((x * dayMinutes) / trackWidth, dayMinutes);
+    }
+
+    function moveCursor(minute: number): void {
+      'worklet';
+      pointerMinute.set(minute);
       scheduleOnRN(onSnap, minute);
     }
 
@@ -47,10 +44,16 @@ export function useScrubGesture({
       .enabled(trackWidth > 0)
       .minDistance(0)
       .maxPointers(1)
-      .onBegin(moveCursor)
-      .onUpdate(moveCursor)
-      .onFinalize(() => isScrubbing.set(false));
-  }, [trackWidth, dayMinutes, onSnap, displayedMinute, isScrubbing]);
+      .onBegin(({ x }) => {
+        moveCursor(getMinuteAt(x));
+        scheduleOnRN(setIsScrubbing, true);
+      })
+      .onUpdate(({ x }) => {
+        const minute = getMinuteAt(x);
+        if (minute !== pointerMinute.get()) moveCursor(minute);
+      })
+      .onFinalize(() => scheduleOnRN(setIsScrubbing, false));
+  }, [trackWidth, dayMinutes, onSnap, pointerMinute]);
 
-  return { gesture, displayedMinute };
+  return { gesture, isScrubbing, pointerMinute };
 }

@@ -22,6 +22,9 @@ import { Text } from '../ui/Text';
 const ROW_HEIGHT = TOUCH_TARGET_SIZE;
 const ROW_COUNT = MINUTES_PER_DAY / STEP_MINUTES;
 
+/** Android truncates snapToInterval to whole pixels, and the error grows with each row. */
+const ROW_OFFSETS = Array.from({ length: ROW_COUNT }, (_, index) => index * ROW_HEIGHT);
+
 interface TimeWheelProps {
   label: string;
   value: number;
@@ -68,11 +71,11 @@ export function TimeWheel({ label, value, onChange }: TimeWheelProps): ReactNode
           nestedScrollEnabled
           scrollsToTop={false}
           showsVerticalScrollIndicator={false}
-          snapToInterval={ROW_HEIGHT}
+          snapToOffsets={ROW_OFFSETS}
           contentContainerStyle={{ paddingVertical: padding }}
           {...scrollViewProps}
         >
-          {Array.from({ length: ROW_COUNT }, (_, index) => (
+          {ROW_OFFSETS.map((_, index) => (
             <WheelRow
               key={index}
               index={index}

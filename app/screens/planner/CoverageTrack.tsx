@@ -1,8 +1,9 @@
 import { memo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import Svg, { Rect } from 'react-native-svg';
+import { Rect } from 'react-native-svg';
 
 import { getTrackExtent } from '@/app/components/timeline/geometry';
+import { TrackSvg } from '@/app/components/timeline/TrackSvg';
 import { colors, coverageShades } from '@/app/constants/theme';
 import { type Interval, mergeIntervals } from '@/app/domain/intervals';
 import type { CoverageSegment } from '@/app/domain/planner/dayCoverage';
@@ -44,7 +45,7 @@ export const CoverageTrack = memo(function CoverageTrack({
 
   return (
     <View style={styles.track}>
-      <Svg width="100%" height={TRACK_HEIGHT}>
+      <TrackSvg height={TRACK_HEIGHT}>
         {FILLS.map((fill, fillIndex) =>
           listWallIntervals(fillIndex).map((interval, index) => (
             <Rect
@@ -55,7 +56,7 @@ export const CoverageTrack = memo(function CoverageTrack({
             />
           )),
         )}
-      </Svg>
+      </TrackSvg>
     </View>
   );
 });

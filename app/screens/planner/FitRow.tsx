@@ -30,7 +30,9 @@ export function FitRow({ fit, startUtc }: { fit: ParticipantFit; startUtc: numbe
       >
         {fit.participant.label}
       </Text>
-      <View style={[layoutStyles.wrappingRow, layoutStyles.shrink]}>
+      <View
+        style={[isLargeText ? layoutStyles.wrappingRow : layoutStyles.row, layoutStyles.shrink]}
+      >
         {fit.penalty > 0 && (
           <Text variant="caption" color={fit.isDayOff ? 'red' : 'blue'} style={layoutStyles.shrink}>
             {formatFit(fit)}

@@ -1,5 +1,5 @@
 import { usePreventRemove } from '@react-navigation/native';
-import { type ReactNode, useRef, useState } from 'react';
+import { type ReactNode, useEffect, useRef, useState } from 'react';
 import { Keyboard } from 'react-native';
 
 import { ConfirmationSheet } from '@/app/components/ui/ConfirmationSheet';
@@ -14,7 +14,8 @@ import { ZoneForm } from './ZoneForm';
 type Confirmation = 'delete' | 'discard';
 
 export function ZoneFormScreen({ navigation, route }: ScreenProps<'ZoneForm'>): ReactNode {
-  const { initialDraft, zoneId } = route.params;
+  // A tap on a second tile during the transition replaces route.params, but not draft.
+  const [{ initialDraft, zoneId }] = useState(route.params);
   const { addZone, updateZone, deleteZone } = useActions();
   const [draft, setDraft] = useState(initialDraft);
   const [isSearching, setIsSearching] = useState(false);
@@ -23,6 +24,9 @@ export function ZoneFormScreen({ navigation, route }: ScreenProps<'ZoneForm'>): 
   const isClosingRef = useRef(false);
 
   const hasChanges = JSON.stringify(draft) !== JSON.stringify(initialDraft);
+
+  // iOS cannot present the confirmation while it cancels a back swipe.
+  useEffect(() => navigation.setOptions({ gestureEnabled: !hasChanges }), [navigation, hasChanges]);
 
   function openConfirmation(kind: Confirmation): void {
     Keyboard.dismiss();
