@@ -80,6 +80,7 @@ function restrictLayerImports(layer) {
 module.exports = defineConfig([
   globalIgnores(['**/dist/', '**/.expo/', 'ios/', 'android/', 'test-results/']),
   expoConfig,
+  { rules: { curly: ['error', 'multi-line'] } },
   {
     files: ['index.ts', '{app,bench,dev,plugins,scripts}/**/*.{ts,tsx}'],
     rules: {

@@ -88,7 +88,8 @@ const SCENARIO_FACTORIES: Record<string, () => Scenario> = {
 
 export function getScenario(name: string): Scenario {
   const names = Object.keys(SCENARIO_FACTORIES);
-  if (!names.includes(name))
+  if (!names.includes(name)) {
     throw new RangeError(`scenario must be one of ${names.join(', ')}, received ${name}`);
+  }
   return SCENARIO_FACTORIES[name]();
 }

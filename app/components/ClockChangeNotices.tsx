@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 
 import type { ClockChange } from '@/app/domain/planner/clockChanges';
-import { formatClockChange } from '@/app/domain/planner/clockChangeText';
+import { formatClockChange } from '@/app/domain/format/clockChange';
 
 import { Notice } from './ui/Notice';
 

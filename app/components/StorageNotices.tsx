@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { spacing } from '@/app/constants/theme';
 import { formatCount } from '@/app/domain/format/text';
 import { useActions, useAppState } from '@/app/hooks/useAppState';
-import type { AppState } from '@/app/store/appStore';
+import type { Corruption } from '@/app/store/appStore';
 
 import { Notice } from './ui/Notice';
 
@@ -13,7 +13,7 @@ const WRITE_FAILURE_MESSAGES = {
   tooLarge: 'Too many zones to save on this device. Delete some to save your changes.',
 };
 
-function describeCorruption(corruption: NonNullable<AppState['corruption']>): string {
+function formatCorruption(corruption: Corruption): string {
   const { zonesReset, droppedZoneCount, settingsReset } = corruption;
   const sentences = [
     zonesReset && 'Your saved zones were damaged and had to be reset.',
@@ -44,7 +44,7 @@ export function StorageNotices(): ReactNode {
         <Notice
           icon="warning"
           accent="red"
-          message={describeCorruption(corruption)}
+          message={formatCorruption(corruption)}
           action={{ label: 'Dismiss', onPress: dismissCorruption }}
         />
       )}

@@ -61,11 +61,7 @@ function LiveContent({ zone, time }: { zone: ZoneDraft; time: ZoneTime }): React
   return (
     <>
       <View style={!isLargeText && layoutStyles.row}>
-        <Text
-          variant="label"
-
-          style={!isLargeText && layoutStyles.fill}
-        >
+        <Text variant="label" style={!isLargeText && layoutStyles.fill}>
           {zone.label}
         </Text>
         <ClockText

@@ -4,11 +4,8 @@ import type { ZoneLocation } from '@/app/domain/zoneDraft';
 export interface Preset {
   id: PresetId;
   name: string;
-  zones: (ZoneLocation & { label: string })[];
-}
-
-function createPresetZone(cityId: string, cityName: string, tzId: string): Preset['zones'][number] {
-  return { label: cityName, cityId, cityName, tzId };
+  /** Each zone is labelled with its cityName. */
+  zones: ZoneLocation[];
 }
 
 export const PRESETS: Record<PresetId, Preset> = {
@@ -16,25 +13,25 @@ export const PRESETS: Record<PresetId, Preset> = {
     id: 'us_east',
     name: 'US East',
     zones: [
-      createPresetZone('c_5128581', 'New York', 'America/New_York'),
-      createPresetZone('c_6167865', 'Toronto', 'America/Toronto'),
+      { cityId: 'c_5128581', cityName: 'New York', tzId: 'America/New_York' },
+      { cityId: 'c_6167865', cityName: 'Toronto', tzId: 'America/Toronto' },
     ],
   },
   europe: {
     id: 'europe',
     name: 'Europe',
     zones: [
-      createPresetZone('c_2643743', 'London', 'Europe/London'),
-      createPresetZone('c_2950159', 'Berlin', 'Europe/Berlin'),
+      { cityId: 'c_2643743', cityName: 'London', tzId: 'Europe/London' },
+      { cityId: 'c_2950159', cityName: 'Berlin', tzId: 'Europe/Berlin' },
     ],
   },
   apac: {
     id: 'apac',
     name: 'Asia Pacific',
     zones: [
-      createPresetZone('c_1880252', 'Singapore', 'Asia/Singapore'),
-      createPresetZone('c_1850147', 'Tokyo', 'Asia/Tokyo'),
-      createPresetZone('c_2147714', 'Sydney', 'Australia/Sydney'),
+      { cityId: 'c_1880252', cityName: 'Singapore', tzId: 'Asia/Singapore' },
+      { cityId: 'c_1850147', cityName: 'Tokyo', tzId: 'Asia/Tokyo' },
+      { cityId: 'c_2147714', cityName: 'Sydney', tzId: 'Australia/Sydney' },
     ],
   },
   none: { id: 'none', name: 'Start empty', zones: [] },

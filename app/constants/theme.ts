@@ -29,7 +29,7 @@ export function getTint(accent: AccentName): { backgroundColor: string; borderCo
   return { backgroundColor: `${colors[accent]}26`, borderColor: `${colors[accent]}4D` };
 }
 
-export const spacing = { xxs: 2, xs: 4, sm: 8, ms: 12, md: 16, lg: 24, xl: 32, xxl: 48 } as const;
+export const spacing = { xxs: 2, xs: 4, sm: 8, smd: 12, md: 16, lg: 24, xxl: 48 } as const;
 
 export const radii = { sm: 6, md: 12, lg: 16, xl: 24, full: 999 } as const;
 

@@ -41,6 +41,10 @@ export function getCursorInstant(dayRange: Interval, cursorMinute: number): numb
   return dayRange.startUtc + cursorMinute * MS_PER_MINUTE;
 }
 
+export function getCursorMinute(dayRange: Interval, instant: number): number {
+  return (instant - dayRange.startUtc) / MS_PER_MINUTE;
+}
+
 /**
  * Returns each instant of dayRange at which tzId reads a whole hour. Multiples of labelStepHours
  * have a label, on their first occurrence only.

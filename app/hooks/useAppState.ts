@@ -4,13 +4,13 @@ import { useShallow } from 'zustand/react/shallow';
 import { useAppStore } from '@/app/contexts/AppContext';
 import type { Settings } from '@/app/domain/settings';
 import type { WorkingHours } from '@/app/domain/shifts';
-import type { AppState } from '@/app/store/appStore';
+import type { AppActions, AppState } from '@/app/store/appStore';
 
 export function useAppState<Value>(selectValue: (state: AppState) => Value): Value {
   return useStore(useAppStore(), selectValue);
 }
 
-export function useActions(): AppState['actions'] {
+export function useActions(): AppActions {
   return useAppState((state) => state.actions);
 }
 

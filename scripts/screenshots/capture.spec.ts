@@ -14,7 +14,7 @@ const DEVICES = {
 };
 
 /** Longer than every transition and animated scroll. */
-const ANIMATION_TIMEOUT_MS = 700;
+const CAPTURE_DELAY_MS = 700;
 
 for (const [deviceName, { width, height, insets, fontScale }] of Object.entries(DEVICES)) {
   test.describe(deviceName, () => {
@@ -26,9 +26,10 @@ for (const [deviceName, { width, height, insets, fontScale }] of Object.entries(
         await session.send('Emulation.setSafeAreaInsetsOverride', { insets });
         await page.goto(`/?scenario=${scenario}&fontScale=${fontScale}`);
         await page.locator('button, [role="heading"]').first().waitFor();
-        for (const step of steps)
+        for (const step of steps) {
           await (typeof step === 'function' ? step(page) : tapButton(page, step));
-        await page.waitForTimeout(ANIMATION_TIMEOUT_MS);
+        }
+        await page.waitForTimeout(CAPTURE_DELAY_MS);
         await page.screenshot({ path: `screenshots/${deviceName}/${stateName}.png` });
       });
     }

@@ -199,7 +199,7 @@ describe('the screen reader announces', () => {
     expect(listAnnouncements().at(-1)).toBe('Step 2 of 3. Where is your team?');
   });
 
-  test('the next onboarding card', async () => {
+  test('the next onboarding page', async () => {
     await renderFreshInstall();
 
     await pressButton('Next');

@@ -55,7 +55,7 @@ test('returns from Change location to the form', async () => {
   expect(queryHeading('Edit zone')).toBeOnTheScreen();
 });
 
-test('returns to the previous onboarding card', async () => {
+test('returns to the previous onboarding page', async () => {
   await renderFreshInstall();
   await pressButton('Next');
 

@@ -170,13 +170,21 @@ describe('weekend hint', () => {
     expect(listCheckedDays()).toEqual(['Mon', 'Tue', 'Wed', 'Thu', 'Fri']);
   });
 
-  test("applies the country's working days in one tap, and disappears", async () => {
+  test("applies the country's working days in one tap", async () => {
     await renderApp();
     await openNewZoneForm('Tel Aviv');
 
     await pressButton('Apply');
 
     expect(listCheckedDays()).toEqual(['Mon', 'Tue', 'Wed', 'Thu', 'Sun']);
+  });
+
+  test('disappears once it is applied', async () => {
+    await renderApp();
+    await openNewZoneForm('Tel Aviv');
+
+    await pressButton('Apply');
+
     expect(listAlerts()).toEqual([]);
   });
 

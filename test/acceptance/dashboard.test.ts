@@ -140,7 +140,7 @@ describe('detail line', () => {
 });
 
 describe('a zone that the device lacks', () => {
-  test('has a tile that says so', async () => {
+  test('has a tile that shows the unavailable message', async () => {
     await renderApp({ zones: [UNAVAILABLE_ZONE] });
 
     expect(getTile('Field Team')).toHaveTextContent(/Timezone unavailable on this device/);

@@ -17,7 +17,13 @@ import {
 } from '@/test/support/queries';
 import { renderApp, renderPlanner } from '@/test/support/renderApp';
 import { LONDON, NEW_YORK } from '@/test/support/sampleZones';
-import { openCitySearch, pressButton, pressElement, pressTile } from '@/test/support/userActions';
+import {
+  enterText,
+  openCitySearch,
+  pressButton,
+  pressElement,
+  pressTile,
+} from '@/test/support/userActions';
 
 // Reanimated reads the system setting once, when it loads.
 jest.mock('react-native-reanimated', () => ({
@@ -94,6 +100,23 @@ test('the full-screen back gesture is off on the pushed screen that has a scrubb
 
   const screenProps = getNativeScreenProps(getControl('adjustable', 'Timeline'));
   expect(screenProps.fullScreenSwipeEnabled).toBe(false);
+});
+
+test('the back swipe is off while the zone form has unsaved changes', async () => {
+  await renderApp({ zones: [LONDON] });
+  await pressTile('London');
+
+  await enterText('Label', 'Head office');
+
+  expect(getNativeScreenProps(getControl('button', 'Save')).gestureEnabled).toBe(false);
+});
+
+test('a button press plays one haptic', async () => {
+  const { haptics } = await renderApp();
+
+  await pressButton('Settings');
+
+  expect(haptics.tapCount).toBe(1);
 });
 
 describe('with reduced motion', () => {

@@ -1,19 +1,15 @@
 import { act, screen } from '@testing-library/react-native';
 
-import { InMemoryStorage } from '@/test/fakes/InMemoryStorage';
-import STORAGE_V1 from '@/test/fixtures/storage-v1.json';
 import { createZone, parseTime } from '@/test/support/builders';
 import {
   getControl,
   getOverlapSummary,
   getText,
-  listAlerts,
   listItems,
-  listTileLabels,
   listTitles,
   queryHeading,
 } from '@/test/support/queries';
-import { relaunchApp, renderApp, renderPlanner } from '@/test/support/renderApp';
+import { relaunchApp, renderPlanner } from '@/test/support/renderApp';
 import { createNumberedZones, NEW_YORK, TOKYO } from '@/test/support/sampleZones';
 import { enterText, pressButton, pressControl } from '@/test/support/userActions';
 
@@ -47,7 +43,7 @@ describe('chips', () => {
     expect(getOverlapSummary()).toHaveTextContent('No common window today');
   });
 
-  test('the selection survives a relaunch', async () => {
+  test('the selection persists after a relaunch', async () => {
     const services = await renderPlanner({ zones: [NEW_YORK, TOKYO] });
     await pressControl('checkbox', 'Me');
     await pressControl('checkbox', 'Tokyo');
@@ -131,36 +127,5 @@ describe('with nobody selected', () => {
     await pressButton('Select everyone');
 
     expect(listSelectedLabels()).toEqual(['Me', 'Tokyo']);
-  });
-});
-
-describe('the version 1 sample, which has no planner settings,', () => {
-  let keepAwake;
-
-  beforeEach(async () => {
-    const entries = Object.entries(STORAGE_V1).map(([key, value]) => [key, JSON.stringify(value)]);
-    ({ keepAwake } = await renderApp({
-      storage: new InMemoryStorage(Object.fromEntries(entries)),
-    }));
-  });
-
-  test('opens with every zone and no notice', () => {
-    expect(listTileLabels()).toEqual(['London HQ', 'Night Support 🌙', 'Operações']);
-    expect(getOverlapSummary()).toHaveTextContent('Overlap 2:00 PM–5:30 PM local (3h 30m)');
-    expect(listAlerts()).toEqual([]);
-  });
-
-  test('keeps its settings', async () => {
-    await pressButton('Settings');
-
-    expect(getControl('button', 'Default working hours')).toHaveTextContent(/8:30 AM–5:15 PM/);
-    expect(keepAwake.isEnabled).toBe(true);
-  });
-
-  test('plans one hour for everyone', async () => {
-    await pressButton('Plan a call');
-
-    expect(getControl('button', 'Participants, 4 of 4')).toBeOnTheScreen();
-    expect(getControl('radio', '1h')).toBeChecked();
   });
 });

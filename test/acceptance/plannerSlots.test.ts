@@ -102,12 +102,16 @@ describe('best times', () => {
     expect(listTitles('planner-slot')[0]).toBe('22:45–23:45');
   });
 
-  test('list the affected participant first and collapse the rest of many', async () => {
+  test('list the affected participant of many first', async () => {
     await renderPlanner({ zones: MANY_ZONES });
 
-    expect(listItems('planner-slot')[0]).toHaveAccessibleName(
-      /Closest fit\. Tokyo, [^.]*late\..*\+3 more, all in hours$/,
-    );
+    expect(listItems('planner-slot')[0]).toHaveAccessibleName(/Closest fit\. Tokyo, [^.]*late\./);
+  });
+
+  test('collapse the remaining participants of many', async () => {
+    await renderPlanner({ zones: MANY_ZONES });
+
+    expect(listItems('planner-slot')[0]).toHaveAccessibleName(/\+3 more, all in hours$/);
   });
 
   test('offer a return to today on a past day', async () => {

@@ -155,21 +155,28 @@ describe('when New York changes its clocks before London', () => {
     expect(screen.getByRole('alert')).toHaveTextContent(/^New York and Toronto move their clocks/);
   });
 
-  test('the planner shows 14:00–17:00 on 12 March, with the notice', async () => {
+  test('the planner shows 14:00–17:00 on 12 March', async () => {
     await renderPlanner({ zones: ZONES, now: '2027-03-12' });
 
     expect(listAmberRanges(/^Friday 12 March/)).toEqual([[14, 17]]);
-    expect(listAlerts()).toEqual([NEW_YORK_NOTICE]);
   });
 
-  test('the planner shows 13:00–17:00 on 15 March, with the notice', async () => {
+  test('the planner shows 13:00–17:00 on 15 March', async () => {
     await renderPlanner({ zones: ZONES, now: '2027-03-12' });
 
     await pressButton('Next week');
 
     expect(listAmberRanges(/^Monday 15 March/)).toEqual([[13, 17]]);
-    expect(listAlerts()).toEqual([NEW_YORK_NOTICE]);
   });
+
+  test.each(['2027-03-12', '2027-03-15'])(
+    'the planner shows the notice in the week of %s',
+    async (now) => {
+      await renderPlanner({ zones: ZONES, now });
+
+      expect(listAlerts()).toEqual([NEW_YORK_NOTICE]);
+    },
+  );
 
   test('the planner shows no notice in an unaffected week', async () => {
     await renderPlanner({ zones: ZONES, now: '2027-03-03' });

@@ -28,7 +28,7 @@ test.each([
   expect(listTileLabels()).toEqual(expected);
 });
 
-test('the order survives a relaunch', async () => {
+test('the order persists after a relaunch', async () => {
   const services = await renderApp({ zones: ZONES });
   await dragTile(0, 2);
 

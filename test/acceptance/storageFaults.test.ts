@@ -1,4 +1,4 @@
-import { act, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import { MAX_VALUE_BYTES, SETTINGS_KEY, ZONES_KEY } from '@/app/store/storageFormat';
 import { dragTile } from '@/test/support/gestures';
@@ -157,33 +157,4 @@ test('a newer format version asks for an update and is not overwritten', async (
 
   expect(queryHeading('Update Amberline')).toBeOnTheScreen();
   expect(storage.writtenKeys).toEqual([]);
-});
-
-describe('render error', () => {
-  async function renderWithTransientError() {
-    const { clock, storage } = await renderApp({ zones: [LONDON] });
-    const spy = jest.spyOn(clock, 'getTimeZoneId').mockImplementation(() => {
-      throw new Error('getTimeZoneId failed');
-    });
-    await act(async () => clock.resync());
-    spy.mockRestore();
-    // React logs each error that a boundary catches.
-    console.error.mockClear();
-    return storage;
-  }
-
-  test('shows a recovery screen and writes nothing', async () => {
-    const storage = await renderWithTransientError();
-
-    expect(queryHeading('Something went wrong')).toBeOnTheScreen();
-    expect(storage.writtenKeys).toEqual([]);
-  });
-
-  test('Retry returns to the dashboard', async () => {
-    await renderWithTransientError();
-
-    await pressButton('Retry');
-
-    expect(listTileLabels()).toEqual(['London']);
-  });
 });

@@ -6,6 +6,7 @@ import {
   getControl,
   getTile,
   listAlerts,
+  listAncestors,
   listTileLabels,
   queryHeading,
 } from '@/test/support/queries';
@@ -71,6 +72,21 @@ describe('Add zone', () => {
 });
 
 describe('Edit zone', () => {
+  test('saves to the first zone when two tiles are tapped in quick succession', async () => {
+    await renderApp({ zones: [LONDON, BERLIN] });
+    const tiles = [getTile('London'), getTile('Berlin')];
+    const [openLondon, openBerlin] = tiles.map(
+      (tile) => listAncestors(tile).find(({ props }) => props.onPress).props.onPress,
+    );
+
+    // The covered dashboard still receives touches during the native transition.
+    await act(async () => openLondon());
+    await act(async () => openBerlin());
+    await pressButton('Save');
+
+    expect(listTileLabels()).toEqual(['London', 'Berlin']);
+  });
+
   let storage;
 
   beforeEach(async () => {

@@ -20,7 +20,7 @@ test('leads from a fresh install to a dashboard with the preset', async ({ page 
   );
 });
 
-test('shows the next onboarding card on a swipe', async ({ page }) => {
+test('shows the next onboarding page on a swipe', async ({ page }) => {
   await page.goto('/');
   const pager = page.getByTestId('onboarding-pager');
 

@@ -1,6 +1,12 @@
 import { expect } from '@playwright/test';
 
-import { getPoint, getTimelinePoint, startTileDrag, startTouch } from '@/dev/playwright/actions';
+import {
+  getPoint,
+  getTimelinePoint,
+  startTileDrag,
+  startTouch,
+  tapButton,
+} from '@/dev/playwright/actions';
 import { test } from '@/dev/playwright/previewTest';
 
 async function readStoredLabels(page) {
@@ -44,14 +50,17 @@ test('scrolls a 100-tile list during a drag past its edge', async ({ page }) => 
   await expect(getTile(page, labels[0])).toBeInViewport();
 });
 
-test('does not open the editor when a lifted tile is released without moving', async ({ page }) => {
+test('does not open the editor when a dragged tile is released without moving', async ({
+  page,
+}) => {
   await page.goto('/?scenario=team');
 
   const touch = await startTileDrag(page, 'NYC Sales');
   await touch.release();
   await page.getByTestId('dragged-tile').waitFor({ state: 'detached' });
+  await tapButton(page, 'Settings');
 
-  await expect(page.getByRole('button', { name: 'Settings' })).toBeVisible();
+  await expect(page.getByRole('heading', { name: 'Settings' })).toBeVisible();
 });
 
 test('scrolls the list on a swipe without a long press', async ({ page }) => {

@@ -24,7 +24,7 @@ const TRANSITION_DAYS = ['03-14', '03-28', '04-04', '09-05', '10-03', '10-31', '
 );
 
 /** Office, overnight and 24-hour shifts, and shifts that lie inside a skipped hour. */
-const NOTABLE_HOURS = [
+const EDGE_CASE_HOURS = [
   '09:00-17:00',
   '22:00-06:00',
   '00:00-00:00',
@@ -39,7 +39,7 @@ const schedule = fc
   .record({
     tzId: fc.constantFrom(...TZ_IDS),
     hours: fc.oneof(
-      fc.constantFrom(...NOTABLE_HOURS),
+      fc.constantFrom(...EDGE_CASE_HOURS),
       fc.record({ workStart: minuteOfDay, workEnd: minuteOfDay }),
     ),
     workDays: fc.subarray(EVERY_DAY, { minLength: 1 }),
@@ -47,7 +47,7 @@ const schedule = fc
   .map(({ hours, ...fields }) => ({ ...fields, ...hours }));
 
 /** A query for a day within one day of a transition. now is before, within or after that day. */
-export const meetingQuery = fc
+export const meetingQueryArbitrary = fc
   .record({
     participants: fc.array(schedule, { minLength: 1, maxLength: 4 }),
     deviceTzId: fc.constantFrom(...TZ_IDS),

@@ -8,7 +8,7 @@ test.each([
   ['apac', ['Singapore', 'Tokyo', 'Sydney']],
   ['none', []],
 ])('preset %s has the zones %j', (presetId, expected) => {
-  expect(PRESETS[presetId].zones.map(({ label }) => label)).toEqual(expected);
+  expect(PRESETS[presetId].zones.map(({ cityName }) => cityName)).toEqual(expected);
 });
 
 test.each(Object.values(PRESETS).flatMap(({ zones }) => zones))(

@@ -14,7 +14,7 @@ import { layoutStyles } from '../ui/layoutStyles';
 import { Text } from '../ui/Text';
 
 interface CursorControlsProps {
-  day: TimelineDay;
+  timelineDay: TimelineDay;
   cursorMinute: number;
   onChange: (cursorMinute: number) => void;
   caption: string;
@@ -24,7 +24,7 @@ interface CursorControlsProps {
 
 /** The time at the cursor, with the buttons that step it. */
 export function CursorControls({
-  day,
+  timelineDay,
   cursorMinute,
   onChange,
   caption,
@@ -35,9 +35,13 @@ export function CursorControls({
   const nextMinute = cursorMinute + STEP_MINUTES;
   return (
     <View style={!isLargeText && layoutStyles.row}>
-      <View accessible testID="cursor-time" style={!isLargeText && layoutStyles.fill}>
+      <View accessible style={!isLargeText && layoutStyles.fill}>
         <Text variant="title" maxFontSizeMultiplier={maxFontScales.clock}>
-          {formatZoneTime(day.deviceTzId, getCursorInstant(day.range, cursorMinute), clockFormat)}
+          {formatZoneTime(
+            timelineDay.deviceTzId,
+            getCursorInstant(timelineDay.range, cursorMinute),
+            clockFormat,
+          )}
         </Text>
         <Text variant="caption" color="secondary" numberOfLines={1}>
           {caption}
@@ -55,7 +59,7 @@ export function CursorControls({
           label="+15"
           accessibilityHint="15 minutes later"
           isCompact
-          disabled={nextMinute >= getDurationMinutes(day.range)}
+          disabled={nextMinute >= getDurationMinutes(timelineDay.range)}
           onPress={() => onChange(nextMinute)}
         />
         {children}

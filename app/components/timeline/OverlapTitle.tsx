@@ -7,16 +7,22 @@ import { useSetting } from '@/app/hooks/useAppState';
 
 import { TimeText } from '../ui/TimeText';
 
-export function OverlapTitle({ day, testID }: { day: TimelineDay; testID?: string }): ReactNode {
+export function OverlapTitle({
+  timelineDay,
+  testID,
+}: {
+  timelineDay: TimelineDay;
+  testID?: string;
+}): ReactNode {
   const clockFormat = useSetting('clockFormat');
   return (
     <TimeText
       testID={testID}
-      color={day.overlap.totalMinutes > 0 ? 'amber' : 'text'}
+      color={timelineDay.overlap.totalMinutes > 0 ? 'amber' : 'text'}
       isBold
       style={styles.title}
     >
-      {formatOverlap(day.deviceTzId, day.overlap, clockFormat)}
+      {formatOverlap(timelineDay.deviceTzId, timelineDay.overlap, clockFormat)}
     </TimeText>
   );
 }

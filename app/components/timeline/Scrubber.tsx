@@ -5,8 +5,13 @@ import { GestureDetector } from 'react-native-gesture-handler';
 import { useServices } from '@/app/contexts/AppContext';
 import { formatZoneTime } from '@/app/domain/format/time';
 import { getDurationMinutes } from '@/app/domain/intervals';
-import { MS_PER_MINUTE, STEP_MINUTES } from '@/app/domain/time/units';
-import { getCursorInstant, snapCursorMinute, type TimelineDay } from '@/app/domain/timeline';
+import { STEP_MINUTES } from '@/app/domain/time/units';
+import {
+  getCursorInstant,
+  getCursorMinute,
+  snapCursorMinute,
+  type TimelineDay,
+} from '@/app/domain/timeline';
 import { useSetting } from '@/app/hooks/useAppState';
 import { useCurrentMinute } from '@/app/hooks/useClock';
 
@@ -17,7 +22,7 @@ import { TimelineBar } from './TimelineBar';
 import { useScrubGesture } from './useScrubGesture';
 
 interface ScrubberProps {
-  day: TimelineDay;
+  timelineDay: TimelineDay;
   cursorMinute: number | null;
   onChange: (cursorMinute: number) => void;
   /** Highlights a meeting of this length from the cursor on. */
@@ -26,7 +31,7 @@ interface ScrubberProps {
 
 /** A Timeline with a cursor that a tap, a drag or a screen reader sets. */
 export function Scrubber({
-  day,
+  timelineDay,
   cursorMinute,
   onChange,
   durationMinutes = 0,
@@ -35,7 +40,7 @@ export function Scrubber({
   const clockFormat = useSetting('clockFormat');
   const now = useCurrentMinute();
   const [trackWidth, setTrackWidth] = useState(0);
-  const dayMinutes = getDurationMinutes(day.range);
+  const dayMinutes = getDurationMinutes(timelineDay.range);
 
   const handleSnap = useCallback(
     (minute: number) => {
@@ -50,8 +55,12 @@ export function Scrubber({
     onSnap: handleSnap,
   });
 
-  const minute = cursorMinute ?? (now - day.range.startUtc) / MS_PER_MINUTE;
-  const time = formatZoneTime(day.deviceTzId, getCursorInstant(day.range, minute), clockFormat);
+  const minute = cursorMinute ?? getCursorMinute(timelineDay.range, now);
+  const time = formatZoneTime(
+    timelineDay.deviceTzId,
+    getCursorInstant(timelineDay.range, minute),
+    clockFormat,
+  );
   // Snapping floors, so one minute earlier gives the previous snap point.
   const adjustableProps = getAdjustableProps(
     'Timeline',
@@ -66,7 +75,7 @@ export function Scrubber({
 
   return (
     <Timeline
-      day={day}
+      timelineDay={timelineDay}
       bar={
         <GestureDetector gesture={gesture}>
           <View
@@ -74,7 +83,7 @@ export function Scrubber({
             onLayout={({ nativeEvent }) => setTrackWidth(nativeEvent.layout.width)}
             {...adjustableProps}
           >
-            <TimelineBar day={day} />
+            <TimelineBar timelineDay={timelineDay} />
           </View>
         </GestureDetector>
       }

@@ -16,7 +16,7 @@ const LABEL_WIDTH = 76;
 const MAX_LABEL_WIDTH = 116;
 
 interface TimelineProps {
-  day: TimelineDay;
+  timelineDay: TimelineDay;
   /** Replaces the static bar. */
   bar?: ReactNode;
   /** Drawn over the rows and the bar, in a box that spans exactly the day. */
@@ -24,14 +24,14 @@ interface TimelineProps {
 }
 
 export function Timeline({
-  day,
-  bar = <TimelineBar day={day} />,
+  timelineDay,
+  bar = <TimelineBar timelineDay={timelineDay} />,
   cursor,
 }: TimelineProps): ReactNode {
   const labelWidth = Math.min(LABEL_WIDTH * useScreenLayout().fontScale, MAX_LABEL_WIDTH);
   return (
     <View style={styles.timeline}>
-      <TimelineRows day={day} labelWidth={labelWidth} />
+      <TimelineRows timelineDay={timelineDay} labelWidth={labelWidth} />
       <View style={styles.barRow}>
         <View aria-hidden style={[styles.barLabel, { width: labelWidth }]}>
           <Text variant="status" isBold numberOfLines={1}>
@@ -41,7 +41,7 @@ export function Timeline({
         <View style={layoutStyles.fill}>{bar}</View>
       </View>
       <View style={[styles.overlay, { left: labelWidth }]}>
-        <CurrentTimeMarker range={day.range} />
+        <CurrentTimeMarker range={timelineDay.range} />
         {cursor}
       </View>
     </View>
@@ -50,7 +50,7 @@ export function Timeline({
 
 const styles = StyleSheet.create({
   // The margin keeps the end of the bar out of the system's edge gestures.
-  timeline: { gap: spacing.xs, marginRight: spacing.ms },
+  timeline: { gap: spacing.xs, marginRight: spacing.smd },
   barRow: { flexDirection: 'row', alignItems: 'flex-start' },
   barLabel: { minHeight: BAR_HEIGHT, justifyContent: 'center' },
   overlay: { position: 'absolute', top: 0, right: 0, bottom: AXIS_HEIGHT, pointerEvents: 'none' },

@@ -13,8 +13,12 @@ import { TimelineAxis } from './TimelineAxis';
 export const BAR_HEIGHT = 32;
 
 /** The device day, with its hour ticks, its axis and the amber band. */
-export const TimelineBar = memo(function TimelineBar({ day }: { day: TimelineDay }): ReactNode {
-  const { deviceTzId, range, overlap } = day;
+export const TimelineBar = memo(function TimelineBar({
+  timelineDay,
+}: {
+  timelineDay: TimelineDay;
+}): ReactNode {
+  const { deviceTzId, range, overlap } = timelineDay;
   const { isLargeText } = useScreenLayout();
   const ticks = listHourTicks(deviceTzId, range, isLargeText ? 6 : 3);
   return (

@@ -8,11 +8,11 @@ import { OverlapTitle } from './OverlapTitle';
 import { Timeline } from './Timeline';
 
 /** A timeline with its summary and without a scrubber. */
-export function TimelineCard({ day }: { day: TimelineDay }): ReactNode {
+export function TimelineCard({ timelineDay }: { timelineDay: TimelineDay }): ReactNode {
   return (
     <View style={[layoutStyles.card, layoutStyles.stack]}>
-      <OverlapTitle day={day} />
-      <Timeline day={day} />
+      <OverlapTitle timelineDay={timelineDay} />
+      <Timeline timelineDay={timelineDay} />
     </View>
   );
 }

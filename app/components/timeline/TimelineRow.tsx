@@ -19,13 +19,18 @@ const SPAN_HEIGHT = 6;
 
 interface TimelineRowProps {
   participant: Participant;
-  day: TimelineDay;
+  timelineDay: TimelineDay;
   height: number;
   labelWidth: number;
 }
 
-export function TimelineRow({ participant, day, height, labelWidth }: TimelineRowProps): ReactNode {
-  const { deviceTzId, range, overlap } = day;
+export function TimelineRow({
+  participant,
+  timelineDay,
+  height,
+  labelWidth,
+}: TimelineRowProps): ReactNode {
+  const { deviceTzId, range, overlap } = timelineDay;
   const clockFormat = useSetting('clockFormat');
   const spans = buildShiftIntervals(participant, range);
   const description =

@@ -19,31 +19,39 @@ function getMaxRowCount(scaledHeight: number): number {
 }
 
 interface TimelineRowsProps {
-  day: TimelineDay;
+  timelineDay: TimelineDay;
   labelWidth: number;
 }
 
 export const TimelineRows = memo(function TimelineRows({
-  day,
+  timelineDay,
   labelWidth,
 }: TimelineRowsProps): ReactNode {
   const { fontScale, scaledHeight } = useScreenLayout();
   const rowHeight = Math.ceil(ROW_HEIGHT * fontScale);
-  const rowCount = getVisibleRowCount(day.participants.length, getMaxRowCount(scaledHeight));
+  const rowCount = getVisibleRowCount(
+    timelineDay.participants.length,
+    getMaxRowCount(scaledHeight),
+  );
   return (
     <View>
       <View style={[StyleSheet.absoluteFill, { left: labelWidth }]}>
-        {day.overlap.intervals.map((interval) => {
-          const { x, width } = getTrackExtent(interval, day.range);
+        {timelineDay.overlap.intervals.map((interval) => {
+          const { x, width } = getTrackExtent(interval, timelineDay.range);
           return <View key={x} style={[styles.overlapColumn, { left: x, width }]} />;
         })}
       </View>
       <RowList
         height={rowCount * rowHeight}
-        data={day.participants}
+        data={timelineDay.participants}
         keyExtractor={(participant) => participant.id}
         renderItem={({ item }) => (
-          <TimelineRow participant={item} day={day} height={rowHeight} labelWidth={labelWidth} />
+          <TimelineRow
+            participant={item}
+            timelineDay={timelineDay}
+            height={rowHeight}
+            labelWidth={labelWidth}
+          />
         )}
       />
     </View>

@@ -14,7 +14,7 @@ const styles = StyleSheet.create({
   panel: {
     flexShrink: 1,
     gap: spacing.sm,
-    paddingTop: spacing.ms,
+    paddingTop: spacing.smd,
     paddingHorizontal: spacing.md - 1,
     borderTopLeftRadius: radii.xl,
     borderTopRightRadius: radii.xl,

@@ -69,6 +69,6 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.lg,
     paddingBottom: spacing.xxl,
   },
-  illustration: { marginBottom: spacing.ms },
+  illustration: { marginBottom: spacing.smd },
   screenActions: { alignSelf: 'stretch', gap: spacing.sm, marginTop: spacing.md },
 });

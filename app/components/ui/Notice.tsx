@@ -42,11 +42,11 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.sm,
-    paddingHorizontal: spacing.ms,
+    paddingHorizontal: spacing.smd,
     borderRadius: radii.md,
     borderWidth: 1,
   },
-  message: { flex: 1, paddingVertical: spacing.ms },
+  message: { flex: 1, paddingVertical: spacing.smd },
   action: {
     minWidth: TOUCH_TARGET_SIZE,
     minHeight: TOUCH_TARGET_SIZE,

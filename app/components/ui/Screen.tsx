@@ -61,10 +61,10 @@ const styles = StyleSheet.create({
   header: {
     flexDirection: 'row',
     alignItems: 'center',
-    gap: spacing.ms,
+    gap: spacing.smd,
     paddingHorizontal: spacing.md,
     paddingTop: spacing.sm,
-    paddingBottom: spacing.ms,
+    paddingBottom: spacing.smd,
   },
   footer: { paddingHorizontal: spacing.md, paddingVertical: spacing.sm },
 });

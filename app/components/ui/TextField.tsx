@@ -56,7 +56,7 @@ export const fieldStyles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     columnGap: spacing.sm,
-    paddingHorizontal: spacing.ms,
+    paddingHorizontal: spacing.smd,
     borderRadius: radii.md,
     borderWidth: 1,
     borderColor: colors.border,

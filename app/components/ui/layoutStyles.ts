@@ -16,7 +16,7 @@ export const layoutStyles = StyleSheet.create({
   },
   stack: { gap: spacing.sm },
   card: {
-    padding: spacing.ms,
+    padding: spacing.smd,
     borderRadius: radii.lg,
     borderWidth: 1,
     borderColor: colors.border,

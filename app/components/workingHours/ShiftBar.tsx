@@ -53,7 +53,7 @@ export function ShiftBar({ hours }: { hours: WorkingHours }): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  container: { gap: spacing.xs, marginTop: spacing.ms },
+  container: { gap: spacing.xs, marginTop: spacing.smd },
   track: { height: spacing.sm, borderRadius: radii.full, backgroundColor: colors.control },
   segment: {
     position: 'absolute',

@@ -5,6 +5,7 @@ import {
   WEEKDAY_ABBREVIATIONS,
 } from '../time/calendar';
 import { DAYS_PER_WEEK } from '../time/units';
+import { getZoneDay } from '../time/wallTime';
 import { formatCount, formatSign } from './text';
 
 /** Indexed by weekday: Sunday is 0. */
@@ -74,4 +75,11 @@ export function formatWeek(weekStart: EpochDay): string {
 export function formatDayDifference(dayDifference: number): string {
   if (dayDifference === 0) return 'same day';
   return formatSign(dayDifference) + formatCount(Math.abs(dayDifference), 'day');
+}
+
+/** Returns "Mon", or "Mon 25 Jan" if instant is 7 or more days after now in tzId. */
+export function formatUpcomingDay(tzId: string, instant: number, now: number): string {
+  const day = getZoneDay(tzId, instant);
+  const daysAhead = day - getZoneDay(tzId, now);
+  return daysAhead < DAYS_PER_WEEK ? formatWeekday(day) : formatShortDate(day);
 }

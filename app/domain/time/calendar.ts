@@ -39,6 +39,10 @@ export function getWeekStart(epochDay: EpochDay): EpochDay {
   return epochDay - WEEKDAYS_FROM_MONDAY.indexOf(getWeekday(epochDay));
 }
 
+export function listWeekDays(weekStart: EpochDay): EpochDay[] {
+  return Array.from({ length: DAYS_PER_WEEK }, (_, index) => weekStart + index);
+}
+
 export function getCalendarDate(epochDay: EpochDay): CalendarDate {
   const date = new Date(epochDay * MS_PER_DAY);
   return {

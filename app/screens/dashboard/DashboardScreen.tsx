@@ -25,13 +25,13 @@ export function DashboardScreen({ navigation }: ScreenProps<'Dashboard'>): React
   const availableZones = useAvailableZones();
   // After an edit, the tiles update before the timeline and the outlook are recomputed.
   const timelineZones = useDeferredValue(availableZones);
-  const day = useTimelineDay(timelineZones, useToday());
+  const timelineDay = useTimelineDay(timelineZones, useToday());
   const isSummaryPinned = !useScreenLayout().isShort;
   const hasTimeline = timelineZones.length > 0;
 
   const summary = (
     <OverlapSummary
-      day={day}
+      timelineDay={timelineDay}
       unavailableZoneCount={zones.length - availableZones.length}
       onOpenPlanner={(plannerDay) => navigation.navigate('Planner', { day: plannerDay })}
     />
@@ -71,7 +71,9 @@ export function DashboardScreen({ navigation }: ScreenProps<'Dashboard'>): React
           }
         />
       )}
-      {hasTimeline && <TimelinePanel day={day}>{isSummaryPinned && summary}</TimelinePanel>}
+      {hasTimeline && (
+        <TimelinePanel timelineDay={timelineDay}>{isSummaryPinned && summary}</TimelinePanel>
+      )}
     </Screen>
   );
 }

@@ -10,24 +10,25 @@ import { TOUCH_TARGET_SIZE } from '@/app/constants/theme';
 import { formatOverlap } from '@/app/domain/format/overlap';
 import { expandAbbreviations } from '@/app/domain/format/speech';
 import { formatCount } from '@/app/domain/format/text';
-import { formatOutlook, getOverlapOutlook } from '@/app/domain/planner/outlook';
+import { formatOutlook } from '@/app/domain/format/outlook';
+import { getOverlapOutlook } from '@/app/domain/planner/outlook';
 import type { EpochDay } from '@/app/domain/time/calendar';
 import type { TimelineDay } from '@/app/domain/timeline';
 import { useSetting } from '@/app/hooks/useAppState';
 import { useCurrentMinute, useToday } from '@/app/hooks/useClock';
 
 interface OverlapSummaryProps {
-  day: TimelineDay;
+  timelineDay: TimelineDay;
   unavailableZoneCount: number;
   onOpenPlanner: (plannerDay: EpochDay) => void;
 }
 
 export function OverlapSummary({
-  day,
+  timelineDay,
   unavailableZoneCount,
   onOpenPlanner,
 }: OverlapSummaryProps): ReactNode {
-  const { participants, deviceTzId, overlap } = day;
+  const { participants, deviceTzId, overlap } = timelineDay;
   const now = useCurrentMinute();
   const today = useToday();
   const clockFormat = useSetting('clockFormat');
@@ -39,8 +40,9 @@ export function OverlapSummary({
 
   const title = formatOverlap(deviceTzId, overlap, clockFormat);
   const details = outlook ? [formatOutlook(outlook, deviceTzId, clockFormat)] : [];
-  if (unavailableZoneCount > 0)
+  if (unavailableZoneCount > 0) {
     details.push(`${formatCount(unavailableZoneCount, 'zone')} left out`);
+  }
 
   function openPlanner(): void {
     onOpenPlanner(outlook?.day ?? today);
@@ -54,7 +56,7 @@ export function OverlapSummary({
         onPress={openPlanner}
         style={styles.text}
       >
-        <OverlapTitle day={day} testID="overlap-summary" />
+        <OverlapTitle timelineDay={timelineDay} testID="overlap-summary" />
         {details.map((detail, index) => (
           <TimeText key={index} variant="caption" color="secondary">
             {detail}

@@ -15,13 +15,13 @@ import { SCRUB_ROW_HEIGHT, ScrubRow } from './ScrubRow';
 const MAX_ROW_COUNT = 7;
 
 interface ScrubPanelProps {
-  day: TimelineDay;
+  timelineDay: TimelineDay;
   cursorMinute: number;
   onChange: (cursorMinute: number | null) => void;
 }
 
-export function ScrubPanel({ day, cursorMinute, onChange }: ScrubPanelProps): ReactNode {
-  const { participants, range, deviceTzId } = day;
+export function ScrubPanel({ timelineDay, cursorMinute, onChange }: ScrubPanelProps): ReactNode {
+  const { participants, range, deviceTzId } = timelineDay;
   const { fontScale, isLargeText } = useScreenLayout();
   const { segments } = useMemo(
     () => computeDayCoverage(participants, range),
@@ -36,7 +36,7 @@ export function ScrubPanel({ day, cursorMinute, onChange }: ScrubPanelProps): Re
   return (
     <View style={styles.panel}>
       <CursorControls
-        day={day}
+        timelineDay={timelineDay}
         cursorMinute={cursorMinute}
         onChange={onChange}
         caption={`${workingCount} of ${participants.length} working`}

@@ -8,28 +8,32 @@ import { useActions, useAppState } from '@/app/hooks/useAppState';
 import { ScrubPanel } from './ScrubPanel';
 
 interface TimelinePanelProps {
-  day: TimelineDay;
+  timelineDay: TimelineDay;
   children: ReactNode;
 }
 
 /** The scrubber is the last child of a bottom-anchored panel, so ScrubPanel does not move it. */
-export function TimelinePanel({ day, children }: TimelinePanelProps): ReactNode {
+export function TimelinePanel({ timelineDay, children }: TimelinePanelProps): ReactNode {
   const cursorMinute = useAppState((state) => state.cursorMinute);
   const { setCursorMinute } = useActions();
 
   // cursorMinute is relative to one date in one zone.
   useLayoutEffect(
     () => setCursorMinute(null),
-    [setCursorMinute, day.deviceTzId, day.range.startUtc],
+    [setCursorMinute, timelineDay.deviceTzId, timelineDay.range.startUtc],
   );
 
   return (
     <BottomPanel>
       {cursorMinute !== null && (
-        <ScrubPanel day={day} cursorMinute={cursorMinute} onChange={setCursorMinute} />
+        <ScrubPanel
+          timelineDay={timelineDay}
+          cursorMinute={cursorMinute}
+          onChange={setCursorMinute}
+        />
       )}
       {children}
-      <Scrubber day={day} cursorMinute={cursorMinute} onChange={setCursorMinute} />
+      <Scrubber timelineDay={timelineDay} cursorMinute={cursorMinute} onChange={setCursorMinute} />
     </BottomPanel>
   );
 }

@@ -77,11 +77,11 @@ export function LabelIllustration(): ReactNode {
 }
 
 export function TimelineIllustration(): ReactNode {
-  const day = useMemo(
+  const timelineDay = useMemo(
     () => createTimelineDay(TIMELINE_EXAMPLES, LONDON.tzId, TIMELINE_EXAMPLE_DAY),
     [],
   );
-  return <TimelineCard day={day} />;
+  return <TimelineCard timelineDay={timelineDay} />;
 }
 
 const styles = StyleSheet.create({

@@ -35,8 +35,9 @@ function describeTotal(
   { overlapMinutes, maxWorkingCount }: DayCoverage,
   participantCount: number,
 ): string {
-  if (overlapMinutes > 0)
+  if (overlapMinutes > 0) {
     return expandAbbreviations(`everyone works for ${formatDuration(overlapMinutes)}`);
+  }
   if (maxWorkingCount === 0) return 'nobody works';
   return `at most ${maxWorkingCount} of ${participantCount} working`;
 }

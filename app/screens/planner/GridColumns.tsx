@@ -39,5 +39,5 @@ export function GridColumns({ date, total, children }: GridColumnsProps): ReactN
 
 const styles = StyleSheet.create({
   columns: { paddingHorizontal: spacing.sm },
-  stacked: { paddingHorizontal: spacing.ms, paddingBottom: spacing.sm },
+  stacked: { paddingHorizontal: spacing.smd, paddingBottom: spacing.sm },
 });

@@ -5,11 +5,15 @@ import { Text } from '@/app/components/ui/Text';
 import { Touchable } from '@/app/components/ui/Touchable';
 import { colors, radii, TOUCH_TARGET_SIZE } from '@/app/constants/theme';
 import { formatLongDate, formatMonth, formatWeekday } from '@/app/domain/format/date';
-import { type EpochDay, getMonthStart, getWeekStart } from '@/app/domain/time/calendar';
+import {
+  type EpochDay,
+  getMonthStart,
+  getWeekStart,
+  listWeekDays,
+} from '@/app/domain/time/calendar';
 import { DAYS_PER_WEEK } from '@/app/domain/time/units';
 
 import { Pager } from './Pager';
-import { listWeekDays } from './weekDays';
 
 /** Every month has this many rows, so that the pager buttons do not move. */
 const WEEK_COUNT = 6;

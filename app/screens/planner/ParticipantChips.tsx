@@ -10,11 +10,12 @@ import { Touchable } from '@/app/components/ui/Touchable';
 import { colors, radii, spacing, TOUCH_TARGET_SIZE } from '@/app/constants/theme';
 import type { Participant } from '@/app/domain/participant';
 
+import { ParticipantCheckbox } from './ParticipantCheckbox';
 import { ParticipantSheet } from './ParticipantSheet';
 import type { ParticipantSelection } from './useParticipants';
 
 export function ParticipantChips({ selection }: { selection: ParticipantSelection }): ReactNode {
-  const { participants, selectedParticipants, excludedIds, setSelected } = selection;
+  const { participants, selectedParticipants, excludedIds } = selection;
   const [isSheetVisible, setIsSheetVisible] = useState(false);
   // Deselected chips sort last. The order updates when the sheet closes, not when a chip is pressed.
   const [trailingIds, setTrailingIds] = useState(excludedIds);
@@ -35,12 +36,10 @@ export function ParticipantChips({ selection }: { selection: ParticipantSelectio
   function renderChip({ item }: { item: Participant }): ReactElement {
     const isSelected = !excludedIds.has(item.id);
     return (
-      <Touchable
+      <ParticipantCheckbox
         testID="participant-chip"
-        role="checkbox"
-        label={item.label}
-        aria-checked={isSelected}
-        onPress={() => setSelected([item], !isSelected)}
+        participant={item}
+        selection={selection}
         style={styles.touchTarget}
       >
         <View style={[styles.chip, isSelected && layoutStyles.selected]}>
@@ -54,7 +53,7 @@ export function ParticipantChips({ selection }: { selection: ParticipantSelectio
             {item.label}
           </Text>
         </View>
-      </Touchable>
+      </ParticipantCheckbox>
     );
   }
 
@@ -98,7 +97,7 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     gap: 6,
-    paddingHorizontal: spacing.ms,
+    paddingHorizontal: spacing.smd,
     paddingVertical: 6,
     borderRadius: radii.full,
     borderWidth: 1,

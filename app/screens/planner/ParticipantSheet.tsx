@@ -10,7 +10,6 @@ import { RowList } from '@/app/components/ui/RowList';
 import { SearchField } from '@/app/components/ui/SearchField';
 import { Sheet, type SheetProps } from '@/app/components/ui/Sheet';
 import { Text } from '@/app/components/ui/Text';
-import { Touchable } from '@/app/components/ui/Touchable';
 import { colors, TOUCH_TARGET_SIZE } from '@/app/constants/theme';
 import { formatZoneTime } from '@/app/domain/format/time';
 import { filterByLabel } from '@/app/domain/label';
@@ -18,6 +17,7 @@ import type { Participant } from '@/app/domain/participant';
 import { useSetting } from '@/app/hooks/useAppState';
 import { useCurrentMinute } from '@/app/hooks/useClock';
 
+import { ParticipantCheckbox } from './ParticipantCheckbox';
 import type { ParticipantSelection } from './useParticipants';
 
 /** Leaves space for the empty state. */
@@ -43,12 +43,10 @@ export function ParticipantSheet({
   function renderRow({ item }: { item: Participant }): ReactElement {
     const isSelected = !excludedIds.has(item.id);
     return (
-      <Touchable
+      <ParticipantCheckbox
         testID="participant-row"
-        role="checkbox"
-        label={item.label}
-        aria-checked={isSelected}
-        onPress={() => setSelected([item], !isSelected)}
+        participant={item}
+        selection={selection}
         style={[layoutStyles.row, styles.row]}
       >
         <Icon
@@ -61,7 +59,7 @@ export function ParticipantSheet({
         <Text variant="caption" color="secondary">
           {formatZoneTime(item.tzId, now, clockFormat)}
         </Text>
-      </Touchable>
+      </ParticipantCheckbox>
     );
   }
 

@@ -11,7 +11,7 @@ import { formatShortDate } from '@/app/domain/format/date';
 import { formatCompactDuration } from '@/app/domain/format/duration';
 import { MS_PER_MINUTE } from '@/app/domain/time/units';
 import { getZoneDay } from '@/app/domain/time/wallTime';
-import { getCursorInstant } from '@/app/domain/timeline';
+import { getCursorInstant, getCursorMinute } from '@/app/domain/timeline';
 import { useSetting } from '@/app/hooks/useAppState';
 import { useCurrentMinute, useDeviceTzId } from '@/app/hooks/useClock';
 import { useScreenLayout } from '@/app/hooks/useScreenLayout';
@@ -30,7 +30,7 @@ export function SlotDetailScreen({ navigation, route }: ScreenProps<'SlotDetail'
   const { isShort } = useScreenLayout();
   const [startUtc, setStartUtc] = useState(route.params.startUtc);
   const epochDay = getZoneDay(useDeviceTzId(), startUtc);
-  const day = useTimelineDay(participants, epochDay);
+  const timelineDay = useTimelineDay(participants, epochDay);
 
   // The cursor moves before the details are recomputed.
   const deferredStartUtc = useDeferredValue(startUtc);
@@ -42,14 +42,14 @@ export function SlotDetailScreen({ navigation, route }: ScreenProps<'SlotDetail'
     [deferredStartUtc, durationMinutes],
   );
 
-  const cursorMinute = (startUtc - day.range.startUtc) / MS_PER_MINUTE;
+  const cursorMinute = getCursorMinute(timelineDay.range, startUtc);
   const moveCursor = useCallback(
-    (minute: number) => setStartUtc(getCursorInstant(day.range, minute)),
-    [day.range],
+    (minute: number) => setStartUtc(getCursorInstant(timelineDay.range, minute)),
+    [timelineDay.range],
   );
   const controls = (
     <CursorControls
-      day={day}
+      timelineDay={timelineDay}
       cursorMinute={cursorMinute}
       onChange={moveCursor}
       caption={`Start of a ${formatCompactDuration(durationMinutes)} call`}
@@ -71,7 +71,7 @@ export function SlotDetailScreen({ navigation, route }: ScreenProps<'SlotDetail'
       <BottomPanel>
         {!isShort && controls}
         <Scrubber
-          day={day}
+          timelineDay={timelineDay}
           cursorMinute={cursorMinute}
           onChange={moveCursor}
           durationMinutes={durationMinutes}

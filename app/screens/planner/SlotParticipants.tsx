@@ -26,7 +26,7 @@ export const SlotParticipants = memo(function SlotParticipants({
   const [isSheetVisible, setIsSheetVisible] = useState(false);
 
   return (
-    <View testID="slot-participants" style={layoutStyles.card}>
+    <View style={layoutStyles.card}>
       <SlotHeader times={times} badge={getAttendanceBadge(fits.length, affectedCount)} />
       {visibleFits.map((fit, index) => (
         <FitRow key={index} fit={fit} startUtc={slot.startUtc} />

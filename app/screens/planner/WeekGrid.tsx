@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import { TimelineAxis } from '@/app/components/timeline/TimelineAxis';
 import type { Participant } from '@/app/domain/participant';
 import { computeDayCoverage } from '@/app/domain/planner/dayCoverage';
-import { type EpochDay, getWeekStart } from '@/app/domain/time/calendar';
+import { type EpochDay, getWeekStart, listWeekDays } from '@/app/domain/time/calendar';
 import { MS_PER_DAY } from '@/app/domain/time/units';
 import { getDayRange } from '@/app/domain/time/wallTime';
 import { listHourTicks } from '@/app/domain/timeline';
@@ -12,7 +12,6 @@ import { useDeviceTzId } from '@/app/hooks/useClock';
 
 import { DayRow } from './DayRow';
 import { GridColumns } from './GridColumns';
-import { listWeekDays } from './weekDays';
 
 /** The rows share one axis of clock times, which is that of any day in UTC. */
 const AXIS_RANGE = { startUtc: 0, endUtc: MS_PER_DAY };

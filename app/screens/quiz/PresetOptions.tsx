@@ -19,7 +19,7 @@ export function PresetOptions({ selectedId, onSelect }: PresetOptionsProps): Rea
     <View role="radiogroup" aria-label="Preset" style={layoutStyles.stack}>
       {Object.values(PRESETS).map(({ id, name, zones }) => {
         const isSelected = id === selectedId;
-        const description = zones.map((zone) => zone.label).join(' · ') || 'Add your own places';
+        const description = zones.map((zone) => zone.cityName).join(' · ') || 'Add your own places';
         return (
           <Touchable
             key={id}

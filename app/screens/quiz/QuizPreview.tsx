@@ -15,7 +15,7 @@ export function QuizPreview({ drafts }: { drafts: ZoneDraft[] }): ReactNode {
     () => drafts.map((draft) => ({ ...draft, id: draft.cityId })),
     [drafts],
   );
-  const day = useTimelineDay(participants, useToday());
+  const timelineDay = useTimelineDay(participants, useToday());
 
   if (drafts.length === 0) {
     return (
@@ -36,7 +36,7 @@ export function QuizPreview({ drafts }: { drafts: ZoneDraft[] }): ReactNode {
           <ZoneTile key={draft.cityId} zone={draft} />
         ))}
       </View>
-      <TimelineCard day={day} />
+      <TimelineCard timelineDay={timelineDay} />
     </>
   );
 }

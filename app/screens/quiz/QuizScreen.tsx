@@ -8,8 +8,9 @@ import { Screen, ScreenFooter } from '@/app/components/ui/Screen';
 import { StepHeading } from '@/app/components/ui/StepHeading';
 import { WorkingHoursPicker } from '@/app/components/workingHours/WorkingHoursPicker';
 import { PRESETS } from '@/app/constants/presets';
+import { formatWorkWeek } from '@/app/domain/format/schedule';
 import { formatWorkingHours } from '@/app/domain/format/time';
-import type { WorkingHours } from '@/app/domain/shifts';
+import { MONDAY_TO_FRIDAY, type WorkingHours } from '@/app/domain/shifts';
 import type { ZoneDraft } from '@/app/domain/zone';
 import { createDraft } from '@/app/domain/zoneDraft';
 import { useAnnouncement } from '@/app/hooks/useAnnouncement';
@@ -59,7 +60,11 @@ export function QuizScreen({ navigation, route }: ScreenProps<'Quiz' | 'RetakeQu
     },
     {
       title: 'Ready to go',
-      description: `${preset.name} · ${formatWorkingHours(hours, clockFormat)} · Mon–Fri`,
+      description: [
+        preset.name,
+        formatWorkingHours(hours, clockFormat),
+        formatWorkWeek(MONDAY_TO_FRIDAY),
+      ].join(' · '),
       content: <QuizPreview drafts={drafts} />,
     },
   ];

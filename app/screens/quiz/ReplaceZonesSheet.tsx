@@ -16,8 +16,8 @@ interface ReplaceZonesSheetProps extends SheetProps {
   onKeep: () => void;
 }
 
-function describeReplacement(zoneCount: number, preset: Preset): string {
-  const labels = preset.zones.map((zone) => zone.label);
+function formatReplacement(zoneCount: number, preset: Preset): string {
+  const labels = preset.zones.map((zone) => zone.cityName);
   const result = labels.length > 0 ? `adds ${formatList(labels)}` : 'leaves the dashboard empty';
   if (zoneCount === 0) return `Replacing ${result}.`;
   return `Replacing deletes ${zoneCount === 1 ? 'it' : 'them'} and ${result}.`;
@@ -38,7 +38,7 @@ export function ReplaceZonesSheet({
     <Sheet {...sheetProps}>
       <SheetBody>
         <Heading>{title}</Heading>
-        <Text color="secondary">{describeReplacement(zoneCount, preset)}</Text>
+        <Text color="secondary">{formatReplacement(zoneCount, preset)}</Text>
       </SheetBody>
       <View style={layoutStyles.stack}>
         <Button

@@ -79,7 +79,7 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',
-    gap: spacing.ms,
-    paddingVertical: spacing.ms,
+    gap: spacing.smd,
+    paddingVertical: spacing.smd,
   },
 });

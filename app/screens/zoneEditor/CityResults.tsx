@@ -81,5 +81,5 @@ export const CityResults = memo(function CityResults({
 });
 
 const styles = StyleSheet.create({
-  heading: { paddingHorizontal: spacing.md, paddingTop: spacing.ms },
+  heading: { paddingHorizontal: spacing.md, paddingTop: spacing.smd },
 });

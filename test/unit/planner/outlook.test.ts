@@ -1,9 +1,10 @@
 import * as fc from 'fast-check';
 
 import { rankMeetingSlots } from '@/app/domain/planner/meetingSlots';
-import { formatOutlook, getOverlapOutlook } from '@/app/domain/planner/outlook';
+import { formatOutlook } from '@/app/domain/format/outlook';
+import { getOverlapOutlook } from '@/app/domain/planner/outlook';
 import { createZone, EVERY_DAY, parseDay, parseHours } from '@/test/support/builders';
-import { meetingQuery } from '@/test/support/plannerArbitraries';
+import { meetingQueryArbitrary } from '@/test/support/plannerArbitraries';
 import { LONDON, LOS_ANGELES, NEW_YORK, TOKYO } from '@/test/support/sampleZones';
 
 const DEVICE_TZ_ID = 'Europe/London';
@@ -104,7 +105,7 @@ describe('without a common window', () => {
 
   test('names the first slot that rankMeetingSlots returns for its day', () => {
     fc.assert(
-      fc.property(meetingQuery, (query) => {
+      fc.property(meetingQueryArbitrary, (query) => {
         const outlook = getOverlapOutlook({ ...query, zones: query.participants });
         fc.pre(outlook.kind === 'closestFit');
 

@@ -4,7 +4,7 @@ import { computeDayCoverage } from '@/app/domain/planner/dayCoverage';
 import { listCandidates, rankMeetingSlots } from '@/app/domain/planner/meetingSlots';
 import { listParticipantFits } from '@/app/domain/planner/slotFit';
 import { getDayRange } from '@/app/domain/time/wallTime';
-import { meetingQuery } from '@/test/support/plannerArbitraries';
+import { meetingQueryArbitrary } from '@/test/support/plannerArbitraries';
 import { listReferenceSegments, rankReferenceSlots } from '@/test/support/referencePlanner';
 
 function sumSquaredPenalties(participants, slot) {
@@ -13,7 +13,7 @@ function sumSquaredPenalties(participants, slot) {
 
 test('rankMeetingSlots agrees with the brute-force reference', () => {
   fc.assert(
-    fc.property(meetingQuery, (query) => {
+    fc.property(meetingQueryArbitrary, (query) => {
       expect(rankMeetingSlots(query)).toEqual(rankReferenceSlots(query));
     }),
     { numRuns: 500 },
@@ -22,7 +22,7 @@ test('rankMeetingSlots agrees with the brute-force reference', () => {
 
 test('computeDayCoverage agrees with the brute-force reference', () => {
   fc.assert(
-    fc.property(meetingQuery, (query) => {
+    fc.property(meetingQueryArbitrary, (query) => {
       const range = getDayRange(query.deviceTzId, query.day);
 
       const { segments } = computeDayCoverage(query.participants, range);
@@ -37,7 +37,7 @@ test.each(['Europe/London', 'GMT+00:20'])(
   'every candidate in %s costs the sum of the squared penalties of its fits',
   (deviceTzId) => {
     fc.assert(
-      fc.property(meetingQuery, (query) => {
+      fc.property(meetingQueryArbitrary, (query) => {
         const candidates = listCandidates(query, getDayRange(deviceTzId, query.day));
 
         expect(candidates.map((slot) => slot.cost)).toEqual(

@@ -1,5 +1,5 @@
 import { listUpcomingClockChanges } from '@/app/domain/planner/clockChanges';
-import { formatClockChange } from '@/app/domain/planner/clockChangeText';
+import { formatClockChange } from '@/app/domain/format/clockChange';
 import { createZone } from '@/test/support/builders';
 
 test.each([

@@ -1,8 +1,8 @@
-import { formatShortDate } from '../format/date';
-import { formatCompactDuration } from '../format/duration';
-import { formatList } from '../format/text';
-import type { ClockChange } from './clockChanges';
-import type { ClockAdjustment, TimeDifference } from './differenceChanges';
+import { formatShortDate } from './date';
+import { formatCompactDuration } from './duration';
+import { formatList } from './text';
+import type { ClockChange } from '../planner/clockChanges';
+import type { ClockAdjustment, TimeDifference } from '../planner/differenceChanges';
 
 function formatMagnitude(minutes: number): string {
   return formatCompactDuration(Math.abs(minutes));
