@@ -11,10 +11,12 @@ import { getScenario } from './scenarios';
 const parameters = new URLSearchParams(location.search);
 const scenarioName = parameters.get('scenario');
 const scenario = scenarioName === null ? undefined : getScenario(scenarioName);
-const [navigation] = performance.getEntriesByType('navigation') as PerformanceNavigationTiming[];
 
 // A reload is a relaunch, so it keeps what the user has stored.
-if (scenario && navigation.type !== 'reload') seedStorage(scenario.storedValues);
+if (scenario && !history.state?.isSeeded) {
+  seedStorage(scenario.storedValues);
+  history.replaceState({ isSeeded: true }, '');
+}
 
 const fontScale = parameters.get('fontScale');
 if (fontScale !== null) emulateFontScale(Number(fontScale));

@@ -4,6 +4,8 @@ import { MONDAY_TO_FRIDAY, type Schedule, type WorkingHours } from './shifts';
 export interface Participant extends Schedule {
   id: string;
   label: string;
+  /** Absent for the device participant. */
+  cityName?: string;
 }
 
 /** Stored in plannerExcludedIds, so it is part of the storage format. */

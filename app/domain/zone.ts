@@ -4,6 +4,8 @@ import { MINUTES_PER_DAY, STEP_MINUTES } from './time/units';
 
 export const MAX_LABEL_LENGTH = 40;
 
+const VISIBLE_CHARACTER_PATTERN = /[^\s\p{Default_Ignorable_Code_Point}]/u;
+
 /** Returns the number of code points in label after trimming. */
 export function getLabelLength(label: string): number {
   return [...label.trim()].length;
@@ -20,7 +22,7 @@ export const zoneDraftSchema = z.object({
   label: z
     .string()
     .trim()
-    .min(1, 'Enter a label.')
+    .regex(VISIBLE_CHARACTER_PATTERN, 'Enter a label.')
     .refine(
       (label) => getLabelLength(label) <= MAX_LABEL_LENGTH,
       `Use ${MAX_LABEL_LENGTH} characters or fewer.`,

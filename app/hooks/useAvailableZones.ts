@@ -10,3 +10,7 @@ export function useAvailableZones(): Zone[] {
   const zones = useAppState((state) => state.zones);
   return useMemo(() => zones.filter((zone) => isTimeZoneAvailable(zone.tzId)), [zones]);
 }
+
+export function useUnavailableZoneCount(): number {
+  return useAppState((state) => state.zones.length) - useAvailableZones().length;
+}

@@ -70,6 +70,7 @@ export const STATES: Record<string, [scenario: string, ...steps: Step[]]> = {
   'quiz-summary-empty': ['quiz', 'Next', 'Next'],
   'quiz-retake-12h': ['team-12h', retakeQuiz],
   'quiz-replace': ['team', retakeQuiz, ...SELECT_PRESET, 'Next', 'Finish'],
+  'quiz-replace-no-zones': ['empty', retakeQuiz, ...SELECT_PRESET, 'Next', 'Finish'],
   dashboard: ['team'],
   'dashboard-scrub': ['team', tapTimeline],
   'dashboard-drag': ['team', dragTile],
@@ -128,6 +129,8 @@ export const STATES: Record<string, [scenario: string, ...steps: Step[]]> = {
   ],
   'planner-100-zones': ['100-zones', 'Plan a call'],
   'planner-past-day': ['team', 'Plan a call', tapOption('radio', 'Monday'), scrollTo('Best times')],
+  'planner-without-me': ['two-windows', 'Plan a call'],
+  'planner-unavailable-zone': ['unavailable-zone', 'Plan a call'],
   'planner-nobody': ['team', ...OPEN_PARTICIPANTS, 'None', 'Done'],
   'planner-participants': ['40-zones', ...OPEN_PARTICIPANTS, tapOption('checkbox', 'London HQ')],
   'planner-participants-no-match': [

@@ -177,3 +177,9 @@ describe('a zone that the device lacks', () => {
     expect(getTile('Field Team')).toHaveTextContent(/20:50:00/);
   });
 });
+
+test('the summary names the length of a day with a clock change', async () => {
+  await renderApp({ zones: [LONDON], now: '2027-10-31T12:00Z' });
+
+  expect(screen.getByText('Clocks change: today has 25h')).toBeOnTheScreen();
+});

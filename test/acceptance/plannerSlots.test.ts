@@ -174,7 +174,7 @@ describe('slot detail', () => {
     await pressButton('+15');
 
     const times = screen.getByText(
-      /Wed 13 Jan, 15:15–16:15.*Me.*Wed 13 Jan, 10:15–11:15.*New York/,
+      /Wed 13 Jan, 15:15–16:15.*my time.*Wed 13 Jan, 10:15–11:15.*New York/,
     );
     expect(times).toHaveProp('selectable', true);
   });

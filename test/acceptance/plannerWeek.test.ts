@@ -141,7 +141,11 @@ describe('when New York changes its clocks before London', () => {
 
   test.each([
     ['no notice 8 days before', '2027-03-06T07:00Z', []],
-    ['the notice 7 days before', '2027-03-07T12:00Z', [NEW_YORK_NOTICE]],
+    [
+      'the notice 7 days before',
+      '2027-03-07T12:00Z',
+      [NEW_YORK_NOTICE.replace('It is', 'It will be')],
+    ],
     ['no notice afterwards', '2027-03-15T12:00Z', []],
   ])('the dashboard shows %s', async (_name, now, expected) => {
     await renderApp({ zones: ZONES, now });

@@ -50,6 +50,7 @@ describe('toggleWorkDay', () => {
 describe('getFieldError', () => {
   test.each([
     ['Enter a label.', 'label', ' '],
+    ['Enter a label.', 'label', '\u200b\u3164'],
     ['Use 40 characters or fewer.', 'label', 'a'.repeat(41)],
     ['Pick at least one working day.', 'workDays', []],
   ])('returns "%s" for an invalid %s', (expected, field, value) => {

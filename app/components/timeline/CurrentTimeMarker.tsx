@@ -3,14 +3,21 @@ import { StyleSheet, View } from 'react-native';
 
 import { colors, radii } from '@/app/constants/theme';
 import { containsInstant, type Interval } from '@/app/domain/intervals';
+import { getWallTime } from '@/app/domain/time/wallTime';
 import { useCurrentMinute } from '@/app/hooks/useClock';
 
 import { getTrackPosition } from './geometry';
 
 const DOT_SIZE = 5;
 
-export function CurrentTimeMarker({ range }: { range: Interval }): ReactNode {
-  const now = useCurrentMinute();
+interface CurrentTimeMarkerProps {
+  range: Interval;
+  /** The zone in whose wall time range is given. In UTC, wall times equal instants. */
+  tzId?: string;
+}
+
+export function CurrentTimeMarker({ range, tzId = 'UTC' }: CurrentTimeMarkerProps): ReactNode {
+  const now = getWallTime(tzId, useCurrentMinute());
   if (!containsInstant(range, now)) return null;
   return (
     <View

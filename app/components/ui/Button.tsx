@@ -12,7 +12,7 @@ const VARIANTS = {
   primary: { fill: 'amber', border: 'amber', content: 'onAccent' },
   secondary: { fill: 'border', border: 'border', content: 'text' },
   destructive: { fill: 'red', border: 'red', content: 'onAccent' },
-  secondaryDestructive: { fill: 'raised', border: 'border', content: 'red' },
+  secondaryDestructive: { fill: 'control', border: 'border', content: 'red' },
   plain: { fill: 'transparent', border: 'transparent', content: 'secondary' },
 } satisfies Record<string, Record<'fill' | 'border' | 'content', ColorName>>;
 

@@ -1,5 +1,7 @@
 import type { ReactNode } from 'react';
 
+import { useScreenLayout } from '@/app/hooks/useScreenLayout';
+
 import { Button, ButtonRow, buttonWidths } from './Button';
 import { Heading } from './Heading';
 import { IconCircle, type IconName } from './Icon';
@@ -26,10 +28,11 @@ export function ConfirmationSheet({
   confirmLabel,
   onConfirm,
 }: ConfirmationSheetProps): ReactNode {
+  const { isShort } = useScreenLayout();
   return (
     <Sheet isVisible={isVisible} onClose={onClose}>
       <SheetBody>
-        <IconCircle name={icon} accent="red" />
+        {!isShort && <IconCircle name={icon} accent="red" />}
         <Heading>{title}</Heading>
         <Text color="secondary">{message}</Text>
       </SheetBody>

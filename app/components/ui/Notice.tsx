@@ -2,18 +2,19 @@ import { useIsFocused } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { getTint, radii, spacing, TOUCH_TARGET_SIZE } from '@/app/constants/theme';
+import { type AccentName, getTint, radii, spacing, TOUCH_TARGET_SIZE } from '@/app/constants/theme';
 import { useAnnouncement } from '@/app/hooks/useAnnouncement';
 import { useScreenLayout } from '@/app/hooks/useScreenLayout';
 
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
+import { TimeText } from './TimeText';
 import { Touchable } from './Touchable';
 
 interface NoticeProps {
   message: string;
   icon: IconName;
-  accent: 'red' | 'blue';
+  accent: AccentName;
   action?: { label: string; onPress: () => void };
 }
 
@@ -23,9 +24,9 @@ export function Notice({ message, icon, accent, action }: NoticeProps): ReactNod
   return (
     <View testID="notice" style={[styles.notice, getTint(accent)]}>
       {!isLargeText && <Icon name={icon} color={accent} />}
-      <Text role="alert" variant="caption" style={styles.message}>
+      <TimeText role="alert" variant="caption" style={styles.message}>
         {message}
-      </Text>
+      </TimeText>
       {action && (
         <Touchable label={action.label} onPress={action.onPress} style={styles.action}>
           <Text variant="caption" color={accent} isBold>

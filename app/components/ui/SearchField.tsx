@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { spacing } from '@/app/constants/theme';
+import { useScreenLayout } from '@/app/hooks/useScreenLayout';
 
 import { IconButton } from './Button';
 import { Text } from './Text';
@@ -16,9 +17,11 @@ interface SearchFieldProps {
   testID?: string;
 }
 
-export function SearchField(props: SearchFieldProps): ReactNode {
+export function SearchField({ placeholder, ...props }: SearchFieldProps): ReactNode {
+  const { isLargeText } = useScreenLayout();
   return (
     <TextField
+      placeholder={isLargeText ? 'Search' : placeholder}
       autoCapitalize="none"
       returnKeyType="search"
       prefix={

@@ -7,6 +7,7 @@ import { colors, spacing, TRANSITION_MS } from '@/app/constants/theme';
 
 import { BottomPanel } from './BottomPanel';
 import { layoutStyles } from './layoutStyles';
+import { TapGuard } from './TapGuard';
 
 export interface SheetProps {
   isVisible: boolean;
@@ -56,6 +57,7 @@ export function Sheet({
             <View style={styles.content}>{children}</View>
           </BottomPanel>
         </Animated.View>
+        <TapGuard />
       </KeyboardAvoidingView>
     </Modal>
   );
@@ -64,7 +66,11 @@ export function Sheet({
 /** The part of a sheet that scrolls when the sheet is taller than the screen. */
 export function SheetBody({ children }: { children: ReactNode }): ReactNode {
   return (
-    <ScrollView alwaysBounceVertical={false} contentContainerStyle={layoutStyles.stack}>
+    <ScrollView
+      alwaysBounceVertical={false}
+      persistentScrollbar
+      contentContainerStyle={layoutStyles.stack}
+    >
       {children}
     </ScrollView>
   );

@@ -1,8 +1,10 @@
+import type { ClockChange } from '../planner/clockChanges';
+import type { ClockAdjustment, TimeDifference } from '../planner/differenceChanges';
 import { formatShortDate } from './date';
 import { formatCompactDuration } from './duration';
 import { formatList } from './text';
-import type { ClockChange } from '../planner/clockChanges';
-import type { ClockAdjustment, TimeDifference } from '../planner/differenceChanges';
+
+export type Tense = 'present' | 'future';
 
 function formatMagnitude(minutes: number): string {
   return formatCompactDuration(Math.abs(minutes));
@@ -46,9 +48,10 @@ function formatDifference({ beforeMinutes, afterMinutes }: TimeDifference): stri
 }
 
 /** Returns "It is", "They are", or the city names if formatCause has not listed them. */
-function formatSubject({ cityNames, zoneAdjustment }: ClockChange): string {
-  if (cityNames.length === 1) return `${zoneAdjustment ? 'It' : cityNames[0]} is`;
-  return `${zoneAdjustment ? 'They' : formatList(cityNames)} are`;
+function formatSubject({ cityNames, zoneAdjustment }: ClockChange, tense: Tense): string {
+  const [pronoun, presentVerb] = cityNames.length === 1 ? ['It', 'is'] : ['They', 'are'];
+  const subject = zoneAdjustment ? pronoun : formatList(cityNames);
+  return `${subject} ${tense === 'future' ? 'will be' : presentVerb}`;
 }
 
 /** Returns the effect that zones with unequal differences have in common. */
@@ -63,9 +66,9 @@ function formatHoursEffect({ cityNames, zoneAdjustment, deviceAdjustment }: Cloc
  * Returns "New York moves its clocks 1h forward on Sun 14 Mar. It is 4h behind you, not 5h, until
  * Sun 28 Mar."
  */
-export function formatClockChange(change: ClockChange): string {
+export function formatClockChange(change: ClockChange, tense: Tense = 'present'): string {
   const effect = change.difference
-    ? `${formatSubject(change)} ${formatDifference(change.difference)}`
+    ? `${formatSubject(change, tense)} ${formatDifference(change.difference)}`
     : formatHoursEffect(change);
   const until = change.untilDay === null ? '' : `, until ${formatShortDate(change.untilDay)}`;
   return `${formatCause(change)}. ${effect}${until}.`;

@@ -3,6 +3,7 @@ import type { Participant } from '../participant';
 import type { ParticipantFit } from '../planner/slotFit';
 import type { WeeklyChange } from '../planner/weeklyRepeat';
 import type { ClockFormat } from '../settings';
+import { DAYS_PER_WEEK } from '../time/units';
 import { getUtcOffsetMinutes } from '../time/utcOffset';
 import { getZoneDay } from '../time/wallTime';
 import { formatShortDate } from './date';
@@ -14,17 +15,18 @@ import { formatInterval, formatWeekdayTime, formatZoneTime } from './time';
 interface ParticipantGroup {
   /** The zone of the first member. */
   tzId: string;
-  labels: string[];
+  members: Participant[];
 }
 
 /** Groups the participants whose UTC offsets are equal at every one of instants. */
 function groupByOffsets(participants: Participant[], instants: number[]): ParticipantGroup[] {
   const groups = new Map<string, ParticipantGroup>();
-  for (const { tzId, label } of participants) {
+  for (const participant of participants) {
+    const { tzId } = participant;
     const key = instants.map((instant) => getUtcOffsetMinutes(tzId, instant)).join();
     const group = groups.get(key);
-    if (group) group.labels.push(label);
-    else groups.set(key, { tzId, labels: [label] });
+    if (group) group.members.push(participant);
+    else groups.set(key, { tzId, members: [participant] });
   }
   return [...groups.values()];
 }
@@ -56,10 +58,12 @@ export function formatMeetingTimes(
   clockFormat: ClockFormat,
 ): string {
   const paragraphs = groupByOffsets(participants, [slot.startUtc, slot.endUtc]).map(
-    ({ tzId, labels }) => {
+    ({ tzId, members }) => {
       const offset = formatUtcOffset(getUtcOffsetMinutes(tzId, slot.startUtc));
       const date = formatShortDate(getZoneDay(tzId, slot.startUtc));
-      return `${date}, ${formatInterval(tzId, slot, clockFormat)}\n${offset} · ${formatList(labels)}`;
+      const cityNames = new Set(members.flatMap(({ cityName }) => cityName ?? []));
+      const location = formatList([...cityNames]) || 'my time';
+      return `${date}, ${formatInterval(tzId, slot, clockFormat)}\n${offset} · ${location}`;
     },
   );
   return paragraphs.join('\n\n');
@@ -67,10 +71,15 @@ export function formatMeetingTimes(
 
 /** Returns one line per distinct change, such as "10:00, not 09:00, for NYC Sales". */
 export function formatWeeklyChange(change: WeeklyChange, clockFormat: ClockFormat): string[] {
-  const { participants, startUtc, previousStartUtc } = change;
-  return groupByOffsets(participants, [previousStartUtc, startUtc]).map(({ tzId, labels }) => {
-    const time = formatZoneTime(tzId, startUtc, clockFormat);
-    const previousTime = formatZoneTime(tzId, previousStartUtc, clockFormat);
+  const { day, participants, startUtc, previousStartUtc } = change;
+  return groupByOffsets(participants, [previousStartUtc, startUtc]).map(({ tzId, members }) => {
+    const isOnDeviceDay =
+      getZoneDay(tzId, startUtc) === day &&
+      getZoneDay(tzId, previousStartUtc) === day - DAYS_PER_WEEK;
+    const formatStart = isOnDeviceDay ? formatZoneTime : formatWeekdayTime;
+    const time = formatStart(tzId, startUtc, clockFormat);
+    const previousTime = formatStart(tzId, previousStartUtc, clockFormat);
+    const labels = members.map(({ label }) => label);
     return `${time}, not ${previousTime}, for ${formatList(labels)}`;
   });
 }

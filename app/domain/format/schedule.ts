@@ -1,13 +1,13 @@
 import type { ClockFormat } from '../settings';
 import { getShiftMinutes, isOvernightShift, type Schedule, type WorkingHours } from '../shifts';
 import { getWeekday, WEEKDAY_ABBREVIATIONS } from '../time/calendar';
-import { DAYS_PER_WEEK } from '../time/units';
+import { DAYS_PER_WEEK, MS_PER_MINUTE } from '../time/units';
 import type { WorkStatus } from '../workStatus';
 import type { ZoneTime } from '../zoneTime';
-import { formatDayDifference, WEEKDAY_NAMES } from './date';
+import { formatDayDifference, formatUpcomingDay, WEEKDAY_NAMES } from './date';
 import { formatCompactDuration, formatDuration, formatUtcOffset } from './duration';
 import { expandAbbreviations } from './speech';
-import { formatTime, formatWeekdayTime, formatWorkingHours } from './time';
+import { formatTime, formatWorkingHours, formatZoneTime } from './time';
 
 export interface StatusText {
   title: string;
@@ -21,14 +21,21 @@ export function formatWorkStatus(
 ): StatusText {
   switch (status.kind) {
     case 'on':
-      return { title: 'ON', detail: formatWorkingHours(schedule, clockFormat) };
+      return {
+        title: 'ON',
+        detail:
+          schedule.workStart === schedule.workEnd
+            ? '24 hours'
+            : formatWorkingHours(schedule, clockFormat),
+      };
     case 'startingSoon':
       return { title: `STARTS IN ${formatDuration(status.minutesUntilStart)}`, detail: '' };
-    case 'off':
-      return {
-        title: 'OFF',
-        detail: `until ${formatWeekdayTime(schedule.tzId, status.nextStartUtc, clockFormat)}`,
-      };
+    case 'off': {
+      const now = status.nextStartUtc - status.minutesUntilStart * MS_PER_MINUTE;
+      const day = formatUpcomingDay(schedule.tzId, status.nextStartUtc, now);
+      const time = formatZoneTime(schedule.tzId, status.nextStartUtc, clockFormat);
+      return { title: 'OFF', detail: `until ${day} ${time}` };
+    }
   }
 }
 

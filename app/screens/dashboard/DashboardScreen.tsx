@@ -32,7 +32,6 @@ export function DashboardScreen({ navigation }: ScreenProps<'Dashboard'>): React
   const summary = (
     <OverlapSummary
       timelineDay={timelineDay}
-      unavailableZoneCount={zones.length - availableZones.length}
       onOpenPlanner={(plannerDay) => navigation.navigate('Planner', { day: plannerDay })}
     />
   );

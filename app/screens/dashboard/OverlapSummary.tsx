@@ -7,29 +7,29 @@ import { layoutStyles } from '@/app/components/ui/layoutStyles';
 import { TimeText } from '@/app/components/ui/TimeText';
 import { Touchable } from '@/app/components/ui/Touchable';
 import { TOUCH_TARGET_SIZE } from '@/app/constants/theme';
+import { formatCompactDuration } from '@/app/domain/format/duration';
 import { formatOverlap } from '@/app/domain/format/overlap';
 import { expandAbbreviations } from '@/app/domain/format/speech';
 import { formatCount } from '@/app/domain/format/text';
 import { formatOutlook } from '@/app/domain/format/outlook';
+import { getDurationMinutes } from '@/app/domain/intervals';
 import { getOverlapOutlook } from '@/app/domain/planner/outlook';
 import type { EpochDay } from '@/app/domain/time/calendar';
 import type { TimelineDay } from '@/app/domain/timeline';
+import { MINUTES_PER_DAY } from '@/app/domain/time/units';
 import { useSetting } from '@/app/hooks/useAppState';
+import { useUnavailableZoneCount } from '@/app/hooks/useAvailableZones';
 import { useCurrentMinute, useToday } from '@/app/hooks/useClock';
 
 interface OverlapSummaryProps {
   timelineDay: TimelineDay;
-  unavailableZoneCount: number;
   onOpenPlanner: (plannerDay: EpochDay) => void;
 }
 
-export function OverlapSummary({
-  timelineDay,
-  unavailableZoneCount,
-  onOpenPlanner,
-}: OverlapSummaryProps): ReactNode {
+export function OverlapSummary({ timelineDay, onOpenPlanner }: OverlapSummaryProps): ReactNode {
   const { participants, deviceTzId, overlap } = timelineDay;
   const now = useCurrentMinute();
+  const unavailableZoneCount = useUnavailableZoneCount();
   const today = useToday();
   const clockFormat = useSetting('clockFormat');
   const durationMinutes = useSetting('plannerDurationMinutes');
@@ -40,6 +40,10 @@ export function OverlapSummary({
 
   const title = formatOverlap(deviceTzId, overlap, clockFormat);
   const details = outlook ? [formatOutlook(outlook, deviceTzId, clockFormat)] : [];
+  const dayMinutes = getDurationMinutes(timelineDay.range);
+  if (dayMinutes !== MINUTES_PER_DAY) {
+    details.push(`Clocks change: today has ${formatCompactDuration(dayMinutes)}`);
+  }
   if (unavailableZoneCount > 0) {
     details.push(`${formatCount(unavailableZoneCount, 'zone')} left out`);
   }

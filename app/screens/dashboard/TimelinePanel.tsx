@@ -17,10 +17,15 @@ export function TimelinePanel({ timelineDay, children }: TimelinePanelProps): Re
   const cursorMinute = useAppState((state) => state.cursorMinute);
   const { setCursorMinute } = useActions();
 
-  // cursorMinute is relative to one date in one zone.
+  // cursorMinute is relative to one date in one zone, and ScrubPanel would cover an added tile.
   useLayoutEffect(
     () => setCursorMinute(null),
-    [setCursorMinute, timelineDay.deviceTzId, timelineDay.range.startUtc],
+    [
+      setCursorMinute,
+      timelineDay.deviceTzId,
+      timelineDay.range.startUtc,
+      timelineDay.participants.length,
+    ],
   );
 
   return (

@@ -34,7 +34,7 @@ export function ZoneListHeader({ zones, children }: ZoneListHeaderProps): ReactN
           message="This device's timezone isn't recognized, so local times are shown in UTC. Check its date and time settings."
         />
       )}
-      <ClockChangeNotices changes={changes} />
+      <ClockChangeNotices changes={changes} tense="future" />
     </View>
   );
 }

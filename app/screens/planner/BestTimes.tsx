@@ -15,6 +15,7 @@ import { useActions, useSetting } from '@/app/hooks/useAppState';
 import { useCurrentMinute, useDeviceTzId, useToday } from '@/app/hooks/useClock';
 import type { ScreenProps } from '@/app/navigation/routes';
 
+import { BetterDayNotice, OverlapWithoutMeNotice } from './Alternatives';
 import { SlotCard } from './SlotCard';
 
 const DURATIONS: Segment<MeetingDuration>[] = [
@@ -39,10 +40,11 @@ export function BestTimes({ participants, day, onSelectDay, notices }: BestTimes
   const now = useCurrentMinute();
   const today = useToday();
   const deviceTzId = useDeviceTzId();
-  const slots = useMemo(
-    () => rankMeetingSlots({ participants, deviceTzId, day, durationMinutes, now }),
+  const query = useMemo(
+    () => ({ participants, deviceTzId, day, durationMinutes, now }),
     [participants, deviceTzId, day, durationMinutes, now],
   );
+  const slots = useMemo(() => rankMeetingSlots(query), [query]);
   const [bestCard, ...otherCards] = slots.map((slot, index) => (
     <SlotCard
       key={index}
@@ -66,6 +68,9 @@ export function BestTimes({ participants, day, onSelectDay, notices }: BestTimes
         />
       }
     >
+      {slots.length > 0 && (
+        <BetterDayNotice query={query} bestCost={slots[0].cost} onSelectDay={onSelectDay} />
+      )}
       {bestCard}
       {slots.length === 0 && (
         <View style={layoutStyles.card}>
@@ -76,12 +81,12 @@ export function BestTimes({ participants, day, onSelectDay, notices }: BestTimes
           >
             <Button
               label={isPast ? 'Show today' : 'Show next day'}
-              isCompact
               onPress={() => onSelectDay(isPast ? today : day + 1)}
             />
           </EmptyState>
         </View>
       )}
+      {slots.length > 0 && <OverlapWithoutMeNotice participants={participants} day={day} />}
       {notices}
       {otherCards}
     </Section>

@@ -2,6 +2,7 @@ import { memo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Rect } from 'react-native-svg';
 
+import { CurrentTimeMarker } from '@/app/components/timeline/CurrentTimeMarker';
 import { getTrackExtent } from '@/app/components/timeline/geometry';
 import { TrackSvg } from '@/app/components/timeline/TrackSvg';
 import { colors, coverageShades } from '@/app/constants/theme';
@@ -44,20 +45,23 @@ export const CoverageTrack = memo(function CoverageTrack({
   }
 
   return (
-    <View style={styles.track}>
-      <TrackSvg height={TRACK_HEIGHT}>
-        {FILLS.map((fill, fillIndex) =>
-          listWallIntervals(fillIndex).map((interval, index) => (
-            <Rect
-              key={index}
-              {...getTrackExtent(interval, wallRange)}
-              height={TRACK_HEIGHT}
-              fill={fill}
-            />
-          )),
-        )}
-      </TrackSvg>
-    </View>
+    <>
+      <View style={styles.track}>
+        <TrackSvg height={TRACK_HEIGHT}>
+          {FILLS.map((fill, fillIndex) =>
+            listWallIntervals(fillIndex).map((interval, index) => (
+              <Rect
+                key={index}
+                {...getTrackExtent(interval, wallRange)}
+                height={TRACK_HEIGHT}
+                fill={fill}
+              />
+            )),
+          )}
+        </TrackSvg>
+      </View>
+      <CurrentTimeMarker range={wallRange} tzId={deviceTzId} />
+    </>
   );
 });
 

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { Text } from '@/app/components/ui/Text';
 import { Touchable } from '@/app/components/ui/Touchable';
@@ -9,6 +9,7 @@ import { formatDuration } from '@/app/domain/format/duration';
 import { expandAbbreviations } from '@/app/domain/format/speech';
 import type { DayCoverage } from '@/app/domain/planner/dayCoverage';
 import { type EpochDay, getCalendarDate } from '@/app/domain/time/calendar';
+import { useToday } from '@/app/hooks/useClock';
 
 import { CoverageTrack } from './CoverageTrack';
 import { GridColumns } from './GridColumns';
@@ -49,18 +50,22 @@ export function DayRow({
   isSelected,
   onPress,
 }: DayRowProps): ReactNode {
+  const today = useToday();
+  const date = `${formatWeekday(day)} ${getCalendarDate(day).dayOfMonth}`;
+  const dateColor = isSelected ? 'text' : 'secondary';
   return (
     <Touchable
       role="radio"
       label={`${formatLongDate(day)}, ${describeTotal(coverage, participantCount)}`}
+      accessibilityHint={day === today ? 'Today' : undefined}
       aria-checked={isSelected}
       onPress={onPress}
       style={[styles.row, isSelected && styles.selectedRow]}
     >
       <GridColumns
         date={
-          <Text variant="caption" color={isSelected ? 'text' : 'secondary'} isBold={isSelected}>
-            {`${formatWeekday(day)} ${getCalendarDate(day).dayOfMonth}`}
+          <Text variant="caption" color={day === today ? 'green' : dateColor} isBold={isSelected}>
+            {date}
           </Text>
         }
         total={
@@ -73,13 +78,21 @@ export function DayRow({
           </Text>
         }
       >
-        <CoverageTrack day={day} segments={coverage.segments} participantCount={participantCount} />
+        <View style={day < today && styles.pastTrack}>
+          <CoverageTrack
+            day={day}
+            segments={coverage.segments}
+            participantCount={participantCount}
+          />
+        </View>
       </GridColumns>
     </Touchable>
   );
 }
 
 const styles = StyleSheet.create({
+  pastTrack: { opacity: 0.35 },
+  // A full-width row needs less than TOUCH_TARGET_SIZE, which keeps the best time on the screen.
   row: { minHeight: 32, justifyContent: 'center', borderRadius: radii.md },
   selectedRow: { backgroundColor: colors.control },
 });

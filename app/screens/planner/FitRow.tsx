@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { layoutStyles } from '@/app/components/ui/layoutStyles';
 import { Text } from '@/app/components/ui/Text';
-import { spacing, typography } from '@/app/constants/theme';
+import { colors, spacing, typography } from '@/app/constants/theme';
 import { describeFit, formatFit } from '@/app/domain/format/meeting';
 import { formatWeekdayTime } from '@/app/domain/format/time';
 import type { ParticipantFit } from '@/app/domain/planner/slotFit';
@@ -20,7 +20,7 @@ export function FitRow({ fit, startUtc }: { fit: ParticipantFit; startUtc: numbe
     <View
       accessible
       aria-label={describeFit(fit, startUtc, clockFormat)}
-      style={[styles.row, !isLargeText && layoutStyles.row]}
+      style={isLargeText ? styles.stackedRow : [styles.row, layoutStyles.row]}
     >
       <Text
         variant="caption"
@@ -38,7 +38,7 @@ export function FitRow({ fit, startUtc }: { fit: ParticipantFit; startUtc: numbe
             {formatFit(fit)}
           </Text>
         )}
-        <Text variant="caption">
+        <Text variant="caption" align="right" style={styles.time}>
           {formatWeekdayTime(fit.participant.tzId, startUtc, clockFormat)}
         </Text>
       </View>
@@ -48,5 +48,7 @@ export function FitRow({ fit, startUtc }: { fit: ParticipantFit; startUtc: numbe
 
 const styles = StyleSheet.create({
   row: { paddingVertical: spacing.xxs },
+  stackedRow: { paddingVertical: spacing.sm, borderTopWidth: 1, borderColor: colors.border },
+  time: { flexGrow: 1 },
   label: { flex: 1, minWidth: spacing.xxl },
 });

@@ -12,6 +12,7 @@ import {
   listWeekDays,
 } from '@/app/domain/time/calendar';
 import { DAYS_PER_WEEK } from '@/app/domain/time/units';
+import { useScreenLayout } from '@/app/hooks/useScreenLayout';
 
 import { Pager } from './Pager';
 
@@ -25,6 +26,7 @@ interface MonthCalendarProps {
 }
 
 export function MonthCalendar({ today, selectedDay, onSelectDay }: MonthCalendarProps): ReactNode {
+  const { isLargeText } = useScreenLayout();
   const [monthStart, setMonthStart] = useState(getMonthStart(selectedDay));
   const weeks = Array.from({ length: WEEK_COUNT }, (_, index) =>
     listWeekDays(getWeekStart(monthStart) + index * DAYS_PER_WEEK),
@@ -42,7 +44,11 @@ export function MonthCalendar({ today, selectedDay, onSelectDay }: MonthCalendar
         onPress={() => onSelectDay(day)}
         style={[styles.cell, day === today && styles.today, isSelected && styles.selectedDay]}
       >
-        <Text color={isSelected ? 'onAccent' : 'text'} isBold={isSelected}>
+        <Text
+          variant={isLargeText ? 'status' : 'body'}
+          color={isSelected ? 'onAccent' : 'text'}
+          isBold={isSelected}
+        >
           {day - monthStart + 1}
         </Text>
       </Touchable>

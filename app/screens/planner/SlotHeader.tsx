@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Badge, type BadgeProps } from '@/app/components/ui/Badge';
+import { Icon } from '@/app/components/ui/Icon';
 import { layoutStyles } from '@/app/components/ui/layoutStyles';
 import { TimeText } from '@/app/components/ui/TimeText';
 import { spacing } from '@/app/constants/theme';
@@ -11,17 +12,27 @@ export function getAttendanceBadge(participantCount: number, affectedCount: numb
   return { text: `${participantCount - affectedCount} of ${participantCount} in hours` };
 }
 
-export function SlotHeader({ times, badge }: { times: string; badge: BadgeProps }): ReactNode {
+interface SlotHeaderProps {
+  times: string;
+  badge: BadgeProps;
+  hasChevron?: boolean;
+}
+
+export function SlotHeader({ times, badge, hasChevron = false }: SlotHeaderProps): ReactNode {
   return (
-    <View style={[layoutStyles.wrappingRow, styles.header]}>
-      <TimeText variant="label" style={layoutStyles.shrink}>
-        {times}
-      </TimeText>
-      <Badge {...badge} />
+    <View style={styles.header}>
+      <View style={[layoutStyles.wrappingRow, layoutStyles.fill, styles.content]}>
+        <TimeText variant="label" style={layoutStyles.shrink}>
+          {times}
+        </TimeText>
+        <Badge {...badge} />
+      </View>
+      {hasChevron && <Icon name="chevron-forward" color="secondary" size={16} />}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  header: { marginBottom: spacing.xs },
+  header: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs, marginBottom: spacing.xs },
+  content: { rowGap: spacing.xs },
 });

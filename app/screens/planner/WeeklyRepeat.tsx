@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import { layoutStyles } from '@/app/components/ui/layoutStyles';
 import { Section } from '@/app/components/ui/Section';
 import { Text } from '@/app/components/ui/Text';
+import { TimeText } from '@/app/components/ui/TimeText';
 import { formatShortDate } from '@/app/domain/format/date';
 import { formatWeeklyChange } from '@/app/domain/format/meeting';
 import { listWeeklyChanges, REPEAT_WEEK_COUNT } from '@/app/domain/planner/weeklyRepeat';
@@ -32,7 +33,9 @@ export const WeeklyRepeat = memo(function WeeklyRepeat({
             <Text variant="caption" color="blue" isBold>
               {`From ${formatShortDate(change.day)}`}
             </Text>
-            <Text variant="caption">{formatWeeklyChange(change, clockFormat).join('\n')}</Text>
+            <TimeText variant="caption">
+              {formatWeeklyChange(change, clockFormat).join('\n')}
+            </TimeText>
           </View>
         ))}
       </View>

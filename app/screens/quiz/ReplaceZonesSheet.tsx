@@ -43,10 +43,14 @@ export function ReplaceZonesSheet({
       <View style={layoutStyles.stack}>
         <Button
           label="Replace zones with preset"
-          variant="secondaryDestructive"
+          variant={zoneCount === 0 ? 'primary' : 'secondaryDestructive'}
           onPress={onReplace}
         />
-        <Button label="Keep my zones" variant="primary" onPress={onKeep} />
+        <Button
+          label="Keep my zones"
+          variant={zoneCount === 0 ? 'secondary' : 'primary'}
+          onPress={onKeep}
+        />
       </View>
     </Sheet>
   );

@@ -75,6 +75,7 @@ export function ZoneForm({
         contentContainerStyle={layoutStyles.scrollContent}
         // The keyboard shrinks the viewport, which can hide the focused field.
         onLayout={() => isLabelFocused && scrollToLabel()}
+        onContentSizeChange={() => visibleLabelError && scrollToLabel()}
       >
         <View
           style={styles.fieldsAboveLabel}

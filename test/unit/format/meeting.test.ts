@@ -4,7 +4,7 @@ import {
   formatMeetingTimes,
   formatWeeklyChange,
 } from '@/app/domain/format/meeting';
-import { createZone } from '@/test/support/builders';
+import { createZone, parseDay } from '@/test/support/builders';
 import { LONDON, LOS_ANGELES, NEW_YORK, TOKYO } from '@/test/support/sampleZones';
 
 const TORONTO = createZone('America/Toronto');
@@ -51,6 +51,12 @@ describe('formatMeetingTimes', () => {
     );
   });
 
+  test('names cities instead of private labels', () => {
+    const participants = [{ ...LONDON, label: 'Difficult client' }];
+
+    expect(formatMeetingTimes(participants, SLOT, '24h')).toMatch(/· London$/);
+  });
+
   test('separates participants whose offsets diverge during the slot', () => {
     const participants = [LONDON, createZone('Africa/Accra')];
     const slot = {
@@ -67,6 +73,7 @@ describe('formatMeetingTimes', () => {
 
 test('formatWeeklyChange has one line per distinct change', () => {
   const change = {
+    day: parseDay('2027-03-17'),
     participants: [NEW_YORK, LOS_ANGELES, TORONTO],
     previousStartUtc: Date.parse('2027-03-10T15:00Z'),
     startUtc: Date.parse('2027-03-17T15:00Z'),
@@ -76,4 +83,15 @@ test('formatWeeklyChange has one line per distinct change', () => {
     '11:00, not 10:00, for New York and Toronto',
     '08:00, not 07:00, for Los Angeles',
   ]);
+});
+
+test("formatWeeklyChange names the weekdays if either differs from the device's", () => {
+  const change = {
+    day: parseDay('2027-04-01'),
+    participants: [LOS_ANGELES],
+    previousStartUtc: Date.parse('2027-03-25T07:45Z'),
+    startUtc: Date.parse('2027-04-01T06:45Z'),
+  };
+
+  expect(formatWeeklyChange(change, '24h')).toEqual(['Wed 23:45, not Thu 00:45, for Los Angeles']);
 });

@@ -66,3 +66,16 @@ test.each([
 
   expect(describeZoneTime(zone, time, '24h')).toBe(expected);
 });
+
+test('formatWorkStatus names the date of a shift that starts on the same weekday next week', () => {
+  const zone = { ...LONDON, workDays: [3] };
+  const status = getWorkStatus(zone, Date.parse('2027-01-13T18:00Z'));
+
+  expect(formatWorkStatus(zone, status, '24h').detail).toBe('until Wed 20 Jan 09:00');
+});
+
+test('formatWorkStatus reads "24 hours" when workStart equals workEnd', () => {
+  const zone = { ...LONDON, ...parseHours('09:00-09:00') };
+
+  expect(formatWorkStatus(zone, { kind: 'on' }, '24h').detail).toBe('24 hours');
+});
