@@ -118,7 +118,7 @@ function UnavailableContent({ zone }: { zone: ZoneDraft }): ReactNode {
 
 const styles = StyleSheet.create({
   tile: { paddingTop: 6, paddingBottom: spacing.sm, borderRadius: radii.md },
-  location: { flexDirection: 'row', marginTop: -spacing.xxs },
+  location: { flexDirection: 'row' },
   offsets: { flexGrow: 1 },
   footer: { marginTop: spacing.xxs, rowGap: spacing.xxs },
   unavailable: { gap: spacing.xxs, paddingVertical: spacing.xs },

@@ -16,7 +16,11 @@ function fillField(name: string, text: string): Step {
 }
 
 function tapOption(role: 'radio' | 'checkbox', name: string): Step {
-  return (page) => page.getByRole(role, { name }).last().tap();
+  return (page) =>
+    page
+      .getByRole(role, { name: new RegExp(`^${name}`) })
+      .last()
+      .tap();
 }
 
 function tapFirst(testId: string): Step {
@@ -132,7 +136,7 @@ export const STATES: Record<string, [scenario: string, ...steps: Step[]]> = {
   'planner-without-me': ['two-windows', 'Plan a call'],
   'planner-unavailable-zone': ['unavailable-zone', 'Plan a call'],
   'planner-nobody': ['team', ...OPEN_PARTICIPANTS, 'None', 'Done'],
-  'planner-participants': ['40-zones', ...OPEN_PARTICIPANTS, tapOption('checkbox', 'London HQ')],
+  'planner-participants': ['40-zones', ...OPEN_PARTICIPANTS, tapFirst('participant-row')],
   'planner-participants-no-match': [
     'team',
     ...OPEN_PARTICIPANTS,

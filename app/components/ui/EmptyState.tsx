@@ -56,7 +56,7 @@ export function EmptyState({
       <Text variant="caption" color="secondary" align="center">
         {message}
       </Text>
-      {children}
+      {children && <View style={styles.actions}>{children}</View>}
     </View>
   );
 }
@@ -70,5 +70,6 @@ const styles = StyleSheet.create({
     paddingBottom: spacing.xxl,
   },
   illustration: { marginBottom: spacing.smd },
+  actions: { marginTop: spacing.sm },
   screenActions: { alignSelf: 'stretch', gap: spacing.sm, marginTop: spacing.md },
 });

@@ -15,7 +15,7 @@ import { useActions, useSetting } from '@/app/hooks/useAppState';
 import { useCurrentMinute, useDeviceTzId, useToday } from '@/app/hooks/useClock';
 import type { ScreenProps } from '@/app/navigation/routes';
 
-import { BetterDayNotice, OverlapWithoutMeNotice } from './Alternatives';
+import { BetterDayNotice, OverlapWithoutMeNotice } from './alternativeNotices';
 import { SlotCard } from './SlotCard';
 
 const DURATIONS: Segment<MeetingDuration>[] = [

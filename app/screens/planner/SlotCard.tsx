@@ -53,7 +53,7 @@ export function SlotCard({ slot, participants, isBest, onPress }: SlotCardProps)
       onPress={onPress}
       style={layoutStyles.card}
     >
-      <SlotHeader times={times} badge={badge} />
+      <SlotHeader times={times} badge={badge} hasChevron />
       <View importantForAccessibility="no-hide-descendants">
         {visibleFits.map((fit, index) => (
           <FitRow key={index} fit={fit} startUtc={slot.startUtc} />

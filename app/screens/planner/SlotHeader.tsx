@@ -27,12 +27,17 @@ export function SlotHeader({ times, badge, hasChevron = false }: SlotHeaderProps
         </TimeText>
         <Badge {...badge} />
       </View>
-      {hasChevron && <Icon name="chevron-forward" color="secondary" size={16} />}
+      {hasChevron && <Icon name="chevron-forward" color="secondary" size={14} />}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  header: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs, marginBottom: spacing.xs },
+  header: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.xxs,
+    marginBottom: spacing.xs,
+  },
   content: { rowGap: spacing.xs },
 });
