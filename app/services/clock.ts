@@ -50,12 +50,12 @@ export function createDeviceClock(): Clock {
     listeners.forEach((listener) => listener());
   }
 
-  function resync(): void {
+  function resyncClock(): void {
     refreshTimeZoneId();
     emitTick();
   }
 
-  function subscribe(listener: () => void): () => void {
+  function addListener(listener: () => void): () => void {
     listeners.add(listener);
     if (listeners.size === 1) {
       refreshTimeZoneId();
@@ -71,10 +71,15 @@ export function createDeviceClock(): Clock {
   AppState.addEventListener('change', (status) => {
     isInBackground = status === 'background';
     if (isInBackground) clearTimeout(timeoutId);
-    else resync();
+    else resyncClock();
   });
   // An Android app stays active while the notification shade or another window has the focus.
-  if (Platform.OS === 'android') AppState.addEventListener('focus', resync);
+  if (Platform.OS === 'android') AppState.addEventListener('focus', resyncClock);
 
-  return { now: () => Date.now(), getTimeZoneId: () => tzId, subscribe, resync };
+  return {
+    now: () => Date.now(),
+    getTimeZoneId: () => tzId,
+    subscribe: addListener,
+    resync: resyncClock,
+  };
 }

@@ -17,7 +17,7 @@ export type SpanReader = (instant: number) => OffsetSpan;
  */
 const PERIOD_MS = 6 * MS_PER_DAY;
 
-function memoize<Value>(computeValue: (index: number) => Value): (index: number) => Value {
+function memoizeByIndex<Value>(computeValue: (index: number) => Value): (index: number) => Value {
   const valuesByIndex = new Map<number, Value>();
   return (index) => {
     let value = valuesByIndex.get(index);
@@ -31,8 +31,8 @@ function memoize<Value>(computeValue: (index: number) => Value): (index: number)
 
 /** Caches readOffset. It is called once per period boundary, and to locate each transition. */
 export function createSpanReader(readOffset: OffsetReader): SpanReader {
-  const getStartOffset = memoize((periodIndex) => readOffset(periodIndex * PERIOD_MS));
-  const getSpans = memoize((periodIndex): OffsetSpan[] => {
+  const getStartOffset = memoizeByIndex((periodIndex) => readOffset(periodIndex * PERIOD_MS));
+  const getSpans = memoizeByIndex((periodIndex): OffsetSpan[] => {
     const startUtc = periodIndex * PERIOD_MS;
     const endUtc = startUtc + PERIOD_MS;
     const startOffset = getStartOffset(periodIndex);
