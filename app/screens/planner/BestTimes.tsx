@@ -15,7 +15,8 @@ import { useActions, useSetting } from '@/app/hooks/useAppState';
 import { useCurrentMinute, useDeviceTzId, useToday } from '@/app/hooks/useClock';
 import type { ScreenProps } from '@/app/navigation/routes';
 
-import { BetterDayNotice, OverlapWithoutMeNotice } from './alternativeNotices';
+import { BetterDayNotice } from './BetterDayNotice';
+import { OverlapWithoutMeNotice } from './OverlapWithoutMeNotice';
 import { SlotCard } from './SlotCard';
 
 const DURATIONS: Segment<MeetingDuration>[] = [
